@@ -1,0 +1,3 @@
+import { runTestCleanups } from '../cleanups.js';
+
+afterAll(runTestCleanups);
