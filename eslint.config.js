@@ -11,8 +11,8 @@ const LAYERS = [
   ['services/**'],
   ['utils/**', 'constants/**', 'localization/**', 'navigation/routes/**'],
 ];
-const APP_FILES = ['App.jsx', ...LAYERS.flat()];
-const SHIPPED_FILES = ['index.js', ...APP_FILES, 'functions/**'];
+const APP_FILES = ['*.jsx', ...LAYERS.flat()];
+const SHIPPED_FILES = ['index.{js,jsx}', ...APP_FILES, 'functions/**'];
 const TOOLING_FILES = ['dev/**', 'test-utils/**', '__tests__/**', 'benchmarks/**', 'scripts/**'];
 const KIOSK_FILES = ['{screens,components,hooks,redux}/kiosk/**'];
 const STAFF_FILES = ['{screens,components,hooks}/{staff,setup,integrations}/**'];
