@@ -1,0 +1,1 @@
+export const INTEGRATIONS_ROUTES = { import: 'Import', signalKey: 'SignalKey' };
