@@ -1,1 +1,4 @@
-export {};
+export * from './calendarDates.js';
+export * from './sessionTimeout.js';
+export * from './shiftOccurrences.js';
+export * from './timeZones.js';
