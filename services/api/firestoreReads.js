@@ -4,6 +4,7 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  getCountFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -82,6 +83,11 @@ export function subscribeToDocument(firebase, plantId, path, { onRecord, onError
 export async function fetchQuery(firebase, plantId, descriptor) {
   const snapshot = await getDocsFromServer(buildQuery(firebase, plantId, descriptor));
   return snapshot.docs.map(toRecord);
+}
+
+export async function fetchCount(firebase, plantId, descriptor) {
+  const snapshot = await getCountFromServer(buildQuery(firebase, plantId, descriptor));
+  return snapshot.data().count;
 }
 
 /** Reconnects the listeners now. Left alone, the SDK's backoff can wait up to 90 seconds. */

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useThemedStyles } from '../../hooks/common/useTheme.js';
+import { AppIcon } from './AppIcon.jsx';
+import { AppText } from './AppText.jsx';
+import { IconChip } from './IconChip.jsx';
+import { TouchSurface } from './TouchSurface.jsx';
+
+/**
+ * A row for `RowGroup` or `GroupedRow`: an `icon` chip (or any `leading` node), a title, a subtitle
+ * and a `trailing` node. With `onPress` it is a button, with a chevron unless `trailing` is given.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  ...surfaceProps
+}) {
+  const styles = useThemedStyles(createStyles);
+  const chevron = onPress ? <AppIcon name="chevron-forward" size={18} color="textMuted" /> : null;
+  const content = (
+    <>
+      {icon ? <IconChip icon={icon} tone={tone} /> : leading}
+      <View style={styles.texts}>
+        <AppText variant="label" color={tone === 'down' ? 'down' : 'text'} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const label = subtitle ? `${title}, ${subtitle}` : title;
+  return (
+    <TouchSurface label={label} onPress={onPress} style={styles.row} {...surfaceProps}>
+      {content}
+    </TouchSurface>
+  );
+}
+
+const createStyles = ({ space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  texts: { flex: 1 },
+});
