@@ -1,1 +1,12 @@
-export {};
+export * from './correctionSchemas.js';
+export * from './entries.js';
+export * from './eventTimes.js';
+export * from './jobCards.js';
+export * from './machineStatus.js';
+export * from './operationBatches.js';
+export * from './operationRecords.js';
+export * from './operations.js';
+export * from './operationSchema.js';
+export * from './refusalCauses.js';
+export * from './reviewItems.js';
+export * from './writePlans.js';
