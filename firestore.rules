@@ -88,9 +88,8 @@ service cloud.firestore {
     }
 
     function hasShiftFields(data) {
-      return data.shift_id == null
-        ? data.shift_date == null
-        : isId(data.shift_id) && data.shift_date.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+      return isNullableId(data.shift_id)
+        && (data.shift_date == null || data.shift_date.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'));
     }
 
     function hasApprovalFields(data) {
@@ -148,7 +147,7 @@ service cloud.firestore {
     match /{collectionName}/{id} {
       allow read: if collectionName in ['machines', 'shifts', 'operators', 'workOrders', 'jobCards', 'reasons']
         && isMember();
-      allow read: if collectionName in ['machineSignals', 'machineCounts', 'runIntervals', 'rollups']
+      allow read: if collectionName in ['machineSignals', 'machineCounts', 'runIntervals', 'rollups', 'rollupUpdates']
         && isStaffOrMachineKiosk();
       allow read: if collectionName in ['staffUsers', 'kiosks', 'imports'] && isAdmin();
     }

@@ -64,7 +64,7 @@ const getNonZeroDefectFields = (quantities) =>
 export function getDefectReasonIds(entry) {
   const reasonIds = { rejected: null, rework: null, scrap: null };
   getNonZeroDefectFields(entry).forEach((field, index) => {
-    reasonIds[field] = entry.reason_ids[index] ?? null;
+    reasonIds[field] = entry.reason_ids?.[index] ?? null;
   });
   return reasonIds;
 }
