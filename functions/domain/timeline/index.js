@@ -1,1 +1,2 @@
-export {};
+export * from './hourlyOutput.js';
+export * from './timelineSegments.js';
