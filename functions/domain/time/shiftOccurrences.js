@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../common/index.js';
+import { indexById, MINUTE_MS } from '../common/index.js';
 import { addDaysToDate, getIsoWeekday, listDatesInRange } from './calendarDates.js';
 import { toLocalDate, toTimestamp } from './timeZones.js';
 
@@ -22,6 +22,11 @@ function startsOnDate(shift, date) {
     (!shift.valid_to || date <= shift.valid_to) &&
     (!shift.weekdays || shift.weekdays.includes(getIsoWeekday(date)))
   );
+}
+
+/** A shift occurs once a date: if two of its versions are valid, the later in `shifts` applies. */
+function selectShiftsOfDate(shifts, date) {
+  return Object.values(indexById(shifts.filter((shift) => startsOnDate(shift, date))));
 }
 
 function buildOccurrence(shift, date, timezone) {
@@ -48,9 +53,7 @@ function buildOccurrence(shift, date, timezone) {
 export function listShiftOccurrences({ shifts, timezone, fromDate, toDate }) {
   const candidates = listDatesInRange(addDaysToDate(fromDate, -1), toDate)
     .flatMap((date) =>
-      shifts
-        .filter((shift) => startsOnDate(shift, date))
-        .map((shift) => buildOccurrence(shift, date, timezone)),
+      selectShiftsOfDate(shifts, date).map((shift) => buildOccurrence(shift, date, timezone)),
     )
     .sort((first, second) => first.start_at - second.start_at || first.end_at - second.end_at);
 
