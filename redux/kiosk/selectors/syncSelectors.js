@@ -1,0 +1,103 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { parseReviewOperation } from '@shiftmark/domain';
+import { advanceClock, getClockStatus } from '../../../services/kiosk/correctedClock.js';
+import {
+  belongsToPairing,
+  isPendingItem,
+  isReviewItem,
+  isUnsentItem,
+  OUTBOX_CAPACITY,
+  OUTBOX_WARNING_COUNT,
+} from '../../../services/outbox/outboxItems.js';
+import { createSourceSelector, selectPairing } from './cacheSelectors.js';
+
+/** The clock at `deviceTime`. Before the first reading, the pairing's time is the last one known. */
+export function selectAdvancedClock(state, deviceTime) {
+  const { clock } = state.kioskDevice;
+  const lastTime = clock.last_time ?? selectPairing(state)?.paired_at ?? null;
+  return advanceClock({ ...clock, last_time: lastTime }, deviceTime);
+}
+
+export const selectKioskTime = (state, deviceTime) =>
+  selectAdvancedClock(state, deviceTime).last_time;
+
+export const selectClockStatus = (state) => getClockStatus(state.kioskDevice.clock);
+export const selectLastServerContactAt = (state) => state.kioskDevice.lastServerContactAt;
+export const selectConnection = (state) => state.kioskConnection.connection;
+
+export function selectIsKioskRevoked(state) {
+  const pairing = selectPairing(state);
+  return pairing !== null && state.kioskDevice.revokedKioskUid === pairing.kiosk_uid;
+}
+
+function selectAccess(state) {
+  if (selectIsKioskRevoked(state)) return 'revoked';
+  return state.kioskConnection.isSignedOut ? 'signedOut' : 'active';
+}
+
+export const selectAllItems = (state) => state.outbox.items;
+
+/** The outbox items of the paired machine, oldest first. */
+export const selectOwnItems = createSelector([selectAllItems, selectPairing], (items, pairing) =>
+  pairing ? items.filter((item) => belongsToPairing(item, pairing)) : [],
+);
+
+export const selectPendingItems = createSelector(selectOwnItems, (items) =>
+  items.filter(isPendingItem),
+);
+
+export const selectPendingOperations = createSelector(selectPendingItems, (items) =>
+  items.map((item) => item.operation),
+);
+
+export const selectServerReviewItems = createSourceSelector('reviewItems');
+
+/** What this machine's kiosks could not store, until a supervisor resolves it. */
+export const selectReviewItems = createSelector(
+  [selectServerReviewItems, selectOwnItems],
+  (serverItems, items) => {
+    const reviewItems = new Map();
+    for (const item of serverItems.filter(({ source }) => source === 'kiosk')) {
+      const operation = parseReviewOperation(item);
+      reviewItems.set(item.id, { id: item.id, cause: item.cause, operation });
+    }
+    for (const { id, review_cause: cause, operation } of items.filter(isReviewItem)) {
+      if (!reviewItems.has(id)) reviewItems.set(id, { id, cause: cause ?? 'refused', operation });
+    }
+    return [...reviewItems.values()];
+  },
+);
+
+function countUnsentItems(items) {
+  return items.reduce((count, item) => (isUnsentItem(item) ? count + 1 : count), 0);
+}
+
+const selectUnsentCount = createSelector(selectAllItems, countUnsentItems);
+const selectOwnUnsentCount = createSelector(selectOwnItems, countUnsentItems);
+
+export function selectStorageStatus(state) {
+  if (!state.outbox.isLoaded) return 'unreadable';
+  const unsentCount = selectUnsentCount(state);
+  if (unsentCount >= OUTBOX_CAPACITY) return 'full';
+  return unsentCount >= OUTBOX_WARNING_COUNT ? 'nearlyFull' : 'ok';
+}
+
+export const selectSyncStatus = createSelector(
+  [
+    selectConnection,
+    (state) => selectPendingItems(state).length,
+    (state) => selectReviewItems(state).length + state.outbox.unreadableCount,
+    (state) => selectUnsentCount(state) - selectOwnUnsentCount(state),
+    selectStorageStatus,
+    selectAccess,
+  ],
+  (connection, pendingCount, reviewCount, heldCount, storage, access) => ({
+    connection,
+    pendingCount,
+    reviewCount,
+    heldCount,
+    storage,
+    capacity: OUTBOX_CAPACITY,
+    access,
+  }),
+);
