@@ -12,8 +12,9 @@ export const EMPTY_SIGNAL_CURSOR = { recent_signals: [], state_since: null, part
 /**
  * Returns the cursor after the `added` signals, which made `addedParts` parts. A cursor holds
  * what the next signal needs from the earlier ones, so that a signal in order reads none of them.
+ * `openRunStartAt` is the start of the open run interval, which a late signal can move.
  */
-export function advanceSignalCursor(cursor, added, addedParts) {
+export function advanceSignalCursor(cursor, { added, addedParts, openRunStartAt }) {
   let latest = cursor.recent_signals.at(-1);
   let stateSince = cursor.state_since;
   for (const signal of added) {
@@ -27,7 +28,7 @@ export function advanceSignalCursor(cursor, added, addedParts) {
   const signals = deduplicateSignals([...cursor.recent_signals, ...added]);
   return {
     recent_signals: signals.slice(-SIGNAL_CONTEXT_SIZE),
-    state_since: stateSince,
+    state_since: openRunStartAt ?? stateSince,
     part_total: cursor.part_total + addedParts,
   };
 }

@@ -16,7 +16,6 @@ function followsSignals(event) {
 
 function createEvent(startAt, endAt, explanation) {
   return {
-    id: null,
     source: 'signal',
     start_at: startAt,
     end_at: endAt === Infinity ? null : endAt,
