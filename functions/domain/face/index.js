@@ -1,1 +1,4 @@
-export {};
+export * from './approvalPins.js';
+export * from './embeddings.js';
+export * from './enrolment.js';
+export * from './matching.js';
