@@ -39,3 +39,8 @@ export function createOpenDowntimeExportQuery({ machineId, endAt }) {
     orderBy: [['start_at', 'asc']],
   };
 }
+
+/** Firestore allows up to 30 `jobCardIds`. */
+export function createJobCardsByIdQuery(jobCardIds) {
+  return { collection: 'jobCards', where: [['__name__', 'in', jobCardIds]] };
+}

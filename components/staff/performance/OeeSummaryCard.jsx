@@ -1,0 +1,124 @@
+import { countDatesInRange } from '@shiftmark/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormatters } from '../../../hooks/common/useFormatters.js';
+import { useThemedStyles } from '../../../hooks/common/useTheme.js';
+import { AppIcon } from '../../common/AppIcon.jsx';
+import { AppText } from '../../common/AppText.jsx';
+import { Card } from '../../common/Card.jsx';
+import { ProgressBar } from '../../common/ProgressBar.jsx';
+import { StatFigure } from '../../common/StatFigure.jsx';
+import { TouchSurface } from '../../common/TouchSurface.jsx';
+import { ChangeFigure, getChangePoints } from './ChangeFigure.jsx';
+import { FormulaSheet } from './FormulaSheet.jsx';
+import { OeeRing } from './OeeRing.jsx';
+
+const FACTOR_FIELDS = ['availability', 'performance', 'quality'];
+
+function FactorBar({ field, ratio, previousRatio }) {
+  const { t } = useTranslation('performance');
+  const styles = useThemedStyles(createStyles);
+  const label = t(`figures.${field}`);
+  const percent = useFormatters().formatPercent(ratio);
+  const points = getChangePoints(ratio, previousRatio);
+
+  return (
+    <View>
+      <View accessible aria-label={`${label} ${percent}`} style={styles.line}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
+          {label}
+        </AppText>
+        <AppText variant="label" tabular>
+          {percent}
+        </AppText>
+      </View>
+      <View style={[styles.line, styles.barLine]}>
+        <ProgressBar ratio={ratio} style={styles.fill} />
+        {points !== null && <ChangeFigure points={points} />}
+      </View>
+    </View>
+  );
+}
+
+export function OeeSummaryCard({ report, previousTotal }) {
+  const { t } = useTranslation('performance');
+  const { formatMinutes, formatNumber, formatPercent } = useFormatters();
+  const styles = useThemedStyles(createStyles);
+  const [showsFormula, setShowsFormula] = useState(false);
+  const { total, request } = report;
+  const oeePoints = getChangePoints(total.oee, previousTotal?.oee);
+  const statistics = {
+    good: formatNumber(total.good),
+    unplanned_downtime_min: formatMinutes(total.unplanned_downtime_min),
+    first_pass_yield: formatPercent(total.first_pass_yield),
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.figures}>
+        <OeeRing oee={total.oee} />
+        <View style={styles.factors}>
+          {FACTOR_FIELDS.map((field) => (
+            <FactorBar
+              key={field}
+              field={field}
+              ratio={total[field]}
+              previousRatio={previousTotal?.[field]}
+            />
+          ))}
+        </View>
+      </View>
+      <View style={[styles.line, styles.comparison]}>
+        {oeePoints !== null && <ChangeFigure points={oeePoints} isPill />}
+        <AppText variant="caption" color="textMuted" style={styles.fill}>
+          {oeePoints === null
+            ? t('change.none')
+            : t('change.against', { count: countDatesInRange(request.fromDate, request.toDate) })}
+        </AppText>
+      </View>
+      <View style={styles.statistics}>
+        {Object.entries(statistics).map(([field, value]) => (
+          <StatFigure
+            key={field}
+            variant="heading"
+            label={t(`figures.${field}`)}
+            value={value}
+            style={styles.statistic}
+          />
+        ))}
+      </View>
+      <TouchSurface
+        label={t('formula.title')}
+        onPress={() => setShowsFormula(true)}
+        style={[styles.line, styles.link]}
+      >
+        <AppIcon name="calculator-outline" color="brand" size={18} />
+        <AppText variant="label" color="brand" style={styles.fill}>
+          {t('formula.title')}
+        </AppText>
+        <AppIcon name="chevron-forward" color="textMuted" size={18} />
+      </TouchSurface>
+      {showsFormula && <FormulaSheet figures={total} onClose={() => setShowsFormula(false)} />}
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, space }) => ({
+  card: { paddingBottom: 0 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  factors: { flex: 1, gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  barLine: { minHeight: 16 },
+  comparison: { minHeight: 24 },
+  fill: { flex: 1 },
+  statistics: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  statistic: { flexGrow: 1, flexShrink: 1 },
+  link: { minHeight: 48, borderTopWidth: 1, borderColor: colors.hairline },
+});

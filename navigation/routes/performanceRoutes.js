@@ -1,0 +1,1 @@
+export const PERFORMANCE_ROUTES = { report: 'Performance', rowDetail: 'PerformanceDetail' };
