@@ -27,6 +27,16 @@ export const EVENT_TIME_FIELDS = {
   downtimeEvents: 'start_at',
 };
 
+/** The records that open and close, with their field in the machine's lock. */
+export const INTERVAL_FIELDS = {
+  checkSessions: {
+    startField: 'check_in_at',
+    endField: 'check_out_at',
+    lockField: 'open_session_id',
+  },
+  downtimeEvents: { startField: 'start_at', endField: 'end_at', lockField: 'open_downtime_id' },
+};
+
 /** Returns the shift fields of a record inside `occurrence`, which is null outside every shift. */
 export function getShiftFields(occurrence) {
   return { shift_id: occurrence?.shift_id ?? null, shift_date: occurrence?.shift_date ?? null };

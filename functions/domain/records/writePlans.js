@@ -1,4 +1,4 @@
-import { EARLIEST_EVENT_TIME } from './eventTimes.js';
+import { EARLIEST_EVENT_TIME, INTERVAL_FIELDS } from './eventTimes.js';
 import { buildOperationRecord } from './operationRecords.js';
 import { OPERATION_TYPES } from './operations.js';
 
@@ -7,27 +7,26 @@ import { OPERATION_TYPES } from './operations.js';
 // `documents` maps each read path to its data or null, and `receivedAt` is the SDK's server
 // timestamp sentinel. A plan never refuses an operation; the security rules do.
 
-const LOCK_FIELDS = {
-  [OPERATION_TYPES.sessionOpened]: 'open_session_id',
-  [OPERATION_TYPES.downtimeStarted]: 'open_downtime_id',
-};
+const OPENING_TYPES = [OPERATION_TYPES.sessionOpened, OPERATION_TYPES.downtimeStarted];
 
-const CLOSINGS = {
+/** For each closing operation: the payload fields with the record's id and the detail to store. */
+export const CLOSING_TYPES = {
   [OPERATION_TYPES.sessionClosed]: {
-    getPath: (payload) => `checkSessions/${payload.session_id}`,
-    getDetails: (payload) => ({ close_reason: payload.close_reason }),
-    startField: 'check_in_at',
-    endField: 'check_out_at',
-    lockField: 'open_session_id',
+    collectionName: 'checkSessions',
+    idField: 'session_id',
+    detailField: 'close_reason',
   },
   [OPERATION_TYPES.downtimeEnded]: {
-    getPath: (payload) => `downtimeEvents/${payload.downtime_id}`,
-    getDetails: (payload) => ({ remarks: payload.remarks }),
-    startField: 'start_at',
-    endField: 'end_at',
-    lockField: 'open_downtime_id',
+    collectionName: 'downtimeEvents',
+    idField: 'downtime_id',
+    detailField: 'remarks',
   },
 };
+
+function getClosedRecordPath({ type, payload }) {
+  const { collectionName, idField } = CLOSING_TYPES[type];
+  return `${collectionName}/${payload[idField]}`;
+}
 
 export function getKeyPath(machineId, clientId) {
   return `machines/${machineId}/idempotencyKeys/${clientId}`;
@@ -38,10 +37,11 @@ export function getLockPath(machineId) {
 }
 
 /** Returns the paths that `planOperationWrites` needs in `documents`, the idempotency key first. */
-export function getOperationReadPaths({ client_id: clientId, type, payload }, machineId) {
+export function getOperationReadPaths(operation, machineId) {
+  const { client_id: clientId, type } = operation;
   const paths = [getKeyPath(machineId, clientId)];
-  if (LOCK_FIELDS[type] || CLOSINGS[type]) paths.push(getLockPath(machineId));
-  if (CLOSINGS[type]) paths.push(CLOSINGS[type].getPath(payload));
+  if (OPENING_TYPES.includes(type) || CLOSING_TYPES[type]) paths.push(getLockPath(machineId));
+  if (CLOSING_TYPES[type]) paths.push(getClosedRecordPath(operation));
   return paths;
 }
 
@@ -51,7 +51,7 @@ export function planKeyWrite(clientId, outcome, { ownerUid, machineId, receivedA
   return { path: getKeyPath(machineId, clientId), method: 'set', fields };
 }
 
-function planLockWrite(changes, { documents, ownerUid, machineId }) {
+export function planLockWrite(changes, { documents, ownerUid, machineId }) {
   const path = getLockPath(machineId);
   const fields = {
     owner_uid: ownerUid,
@@ -69,15 +69,16 @@ function planCreation(operation, context) {
     method: 'set',
     fields: { ...fields, received_at: context.receivedAt },
   };
-  const lockField = LOCK_FIELDS[operation.type];
+  const lockField = INTERVAL_FIELDS[collection]?.lockField;
   if (!lockField) return [recordWrite];
   return [recordWrite, planLockWrite({ [lockField]: operation.client_id }, context)];
 }
 
 /** A record that the kiosk does not own, or that is closed already, gets a kiosk event instead. */
 function planClosing(operation, context) {
-  const { getPath, getDetails, startField, endField, lockField } = CLOSINGS[operation.type];
-  const path = getPath(operation.payload);
+  const { collectionName, detailField } = CLOSING_TYPES[operation.type];
+  const { startField, endField, lockField } = INTERVAL_FIELDS[collectionName];
+  const path = getClosedRecordPath(operation);
   const record = context.documents[path];
   const isOwnOpenRecord = record?.owner_uid === context.ownerUid && record[endField] === null;
   if (!isOwnOpenRecord) return planCreation(operation, context);
@@ -87,16 +88,14 @@ function planClosing(operation, context) {
   const endAt = isClockReset
     ? operation.occurred_at
     : Math.max(operation.occurred_at, record[startField]);
-  return [
-    { path, method: 'update', fields: { [endField]: endAt, ...getDetails(operation.payload) } },
-    planLockWrite({ [lockField]: null }, context),
-  ];
+  const fields = { [endField]: endAt, [detailField]: operation.payload[detailField] };
+  return [{ path, method: 'update', fields }, planLockWrite({ [lockField]: null }, context)];
 }
 
 /** Returns the writes that store `operation`, or none when its idempotency key exists. */
 export function planOperationWrites(operation, context) {
   if (context.documents[getKeyPath(context.machineId, operation.client_id)]) return [];
-  const planRecordWrites = CLOSINGS[operation.type] ? planClosing : planCreation;
+  const planRecordWrites = CLOSING_TYPES[operation.type] ? planClosing : planCreation;
   return [
     ...planRecordWrites(operation, context),
     planKeyWrite(operation.client_id, 'stored', context),
