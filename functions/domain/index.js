@@ -2,6 +2,7 @@ export * from './common/index.js';
 export * from './face/index.js';
 export * from './import/index.js';
 export * from './oee/index.js';
+export * from './pairing/index.js';
 export * from './records/index.js';
 export * from './setup/index.js';
 export * from './signals/index.js';
