@@ -24,3 +24,8 @@ export function toUserMessage(errorOrMessage) {
 export function isConnectionError(error) {
   return toUserMessage(error).key === 'common:errors.offline';
 }
+
+/** Creates an error that shows to users as the translation of `key`. */
+export function createUserError(key, params) {
+  return Object.assign(new Error(key), { details: { key, params } });
+}

@@ -3,6 +3,7 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { createTheme, getDensity } from '../../constants/theme.js';
+import { useAppFonts } from '../../hooks/common/useAppFonts.js';
 import { LocaleContext } from '../../hooks/common/useLocale.js';
 import { ThemeContext } from '../../hooks/common/useTheme.js';
 import { createI18n } from '../../localization/createI18n.js';
@@ -27,6 +28,9 @@ export function AppearanceProvider({
   useLayoutEffect(() => {
     if (i18n.language !== locale.language) i18n.changeLanguage(locale.language);
   }, [i18n, locale]);
+
+  const areFontsReady = useAppFonts();
+  if (!areFontsReady) return null;
 
   return (
     <ThemeContext value={theme}>

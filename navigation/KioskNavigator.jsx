@@ -1,0 +1,3 @@
+export function KioskNavigator() {
+  return null;
+}
