@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp, setLogLevel } from 'firebase/app';
+import { deleteApp, getApps, setLogLevel } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { createEmulatedFirebase } from '../dev/services/createEmulatedFirebase.js';
 import { addTestCleanup } from './cleanups.js';
@@ -30,7 +30,8 @@ export async function createTestFirebase({
     appName,
     authPersistence,
   });
-  addTestCleanup(() => deleteApp(firebase.auth.app));
+  const { app } = firebase.auth;
+  addTestCleanup(() => getApps().includes(app) && deleteApp(app));
   if (account) await signInWithCustomToken(firebase.auth, account.customToken);
   return firebase;
 }

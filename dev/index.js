@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { DeviceLauncher } from './launcher/DeviceLauncher.jsx';
+
+registerRootComponent(DeviceLauncher);

@@ -1,0 +1,14 @@
+const { join } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const serveFaceRuntime = require('./metroMiddleware.cjs');
+
+const repositoryRoot = join(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [repositoryRoot];
+config.resolver.nodeModulesPaths = [join(repositoryRoot, 'node_modules')];
+config.resolver.assetExts.push('tflite');
+config.server.unstable_serverRoot = repositoryRoot;
+config.server.enhanceMiddleware = (middleware) => (request, response, next) =>
+  serveFaceRuntime(request, response, () => middleware(request, response, next));
+
+module.exports = config;
