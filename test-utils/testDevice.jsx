@@ -4,7 +4,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { View } from 'react-native';
 import { createAuthStorage } from '../services/api/createAuthStorage.js';
 import { addTestCleanup } from './cleanups.js';
-import { createTestFaceServices } from './faceServices.jsx';
+import { createTestFaceServices } from './faceServices.js';
 import { startLoopbackProxy } from './loopbackProxy.js';
 import { createMemorySecureStorage, createMemoryStorage } from './memoryStorage.js';
 import { createTestFirebase, getEmulatorPorts } from './testFirebase.js';

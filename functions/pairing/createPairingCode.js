@@ -1,4 +1,4 @@
-import { ADMIN_ROLES, createPairingCodeSchema, PAIRING_CODE_LIFETIME_MS } from '@shiftmark/domain';
+import { ADMIN_ROLES, pairingRequestSchema, PAIRING_CODE_LIFETIME_MS } from '@shiftmark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { defineCallable } from '../lib/defineCallable.js';
 import { fetchRequiredRecord } from '../lib/firestoreReads.js';
@@ -6,7 +6,7 @@ import { createRefusal } from '../lib/refusals.js';
 import { generatePairingCode, getPairingCodeRef } from './pairingCodes.js';
 
 export const createPairingCode = defineCallable(
-  { roles: ADMIN_ROLES, schema: createPairingCodeSchema },
+  { roles: ADMIN_ROLES, schema: pairingRequestSchema },
   async ({ data, plantRef, firestore, now }) => {
     const machine = await fetchRequiredRecord(plantRef.collection('machines').doc(data.machine_id));
     if (machine.archived) {

@@ -1,1 +1,3 @@
-export {};
+export { createPairingCode } from './createPairingCode.js';
+export { pairKiosk } from './pairKiosk.js';
+export { unpairKiosk } from './unpairKiosk.js';

@@ -22,7 +22,7 @@ function normalizePairingCode(text) {
   return text.toUpperCase().replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1');
 }
 
-export const createPairingCodeSchema = object({
+export const pairingRequestSchema = object({
   machine_id: documentId(),
   device_label: requiredText(60),
 });
