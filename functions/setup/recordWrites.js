@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { getUniqueKey } from '@shiftmark/domain';
-import { FieldValue } from 'firebase-admin/firestore';
 
 /**
  * Returns the document that reserves the unique key of `record`, or null when its collection has
@@ -31,9 +30,4 @@ export function writeRecordChanges(writer, plantRef, collectionName, record, cha
   if (!keyRef || keyRef.isEqual(previousKeyRef)) return;
   writer.delete(previousKeyRef);
   writer.create(keyRef, { record_id: record.id });
-}
-
-/** Makes the plant's kiosks fetch their face templates and approvers again. */
-export function incrementCredentialsVersion(writer, plantRef) {
-  writer.update(plantRef, { credentials_version: FieldValue.increment(1) });
 }

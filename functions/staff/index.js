@@ -1,1 +1,2 @@
-export {};
+export { inviteStaffUser } from './inviteStaffUser.js';
+export { setStaffUserActive, updateStaffUser } from './updateStaffUser.js';

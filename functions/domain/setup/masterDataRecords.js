@@ -19,10 +19,20 @@ export function buildOperatorRecord(fields) {
   return {
     ...fields,
     archived: false,
+    deactivated_at: null,
     enrolled_at: null,
     face_consent: null,
     last_check_in_at: null,
   };
+}
+
+/**
+ * Returns `changes` to an operator or a staff user with the resulting `deactivated_at`. Sessions
+ * that an offline kiosk opened after that time are flagged for review.
+ */
+export function addDeactivationTime(person, changes, now) {
+  const { active, archived, deactivated_at: deactivatedAt } = { ...person, ...changes };
+  return { ...changes, deactivated_at: active && !archived ? null : (deactivatedAt ?? now) };
 }
 
 export function buildWorkOrderRecord(fields) {
@@ -50,6 +60,7 @@ export function buildJobCardRecord(fields, workOrder) {
     qty_rework: 0,
     qty_scrap: 0,
     completed_at: null,
+    cancelled_at: null,
     revisions: [],
   };
 }
