@@ -4,7 +4,9 @@ import { createRefusal } from '../lib/refusals.js';
 import { defineRecordCallable, saveRecord } from './saveRecord.js';
 
 export const saveMachine = defineRecordCallable(machineSchema, (request) =>
-  saveRecord(request, 'machines', { buildRecord: () => buildMachineRecord(request.fields, request.now) }),
+  saveRecord(request, 'machines', {
+    buildRecord: () => buildMachineRecord(request.fields, request.now),
+  }),
 );
 
 export async function getMachineArchiveChanges({ transaction, plantRef }, machine, archived) {

@@ -6,14 +6,15 @@ import { defineRecordCallable, saveRecord } from './saveRecord.js';
 
 export const saveOperator = defineRecordCallable(operatorSchema, (request) =>
   saveRecord(request, 'operators', {
- buildRecord: () => buildOperatorRecord(request.fields),
- buildChanges: (operator) => addDeactivationTime(operator, request.fields, request.now) }),
+    buildRecord: () => buildOperatorRecord(request.fields),
+    buildChanges: (operator) => addDeactivationTime(operator, request.fields, request.now),
+  }),
 );
 
 /** Archiving an operator also deletes their face template, which no longer has a purpose. */
 export async function getOperatorArchiveChanges(request, operator, archived) {
- const { transaction, plantRef, now } = request;
- const changes = addDeactivationTime(operator, { archived }, now);
+  const { transaction, plantRef, now } = request;
+  const changes = addDeactivationTime(operator, { archived }, now);
   if (!archived) return changes;
 
   const openSessions = await fetchRecords(

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { getUniqueKey } from '@shiftmark/domain';
+import { computeSha256 } from '../lib/sha256.js';
 
 /**
  * Returns the document that reserves the unique key of `record`, or null when its collection has
@@ -8,7 +8,7 @@ import { getUniqueKey } from '@shiftmark/domain';
 export function getUniqueKeyRef(plantRef, collectionName, record) {
   const key = getUniqueKey(collectionName, record);
   if (key === null) return null;
-  const hash = createHash('sha256').update(`${collectionName}\n${key}`).digest('hex');
+  const hash = computeSha256(`${collectionName}\n${key}`);
   return plantRef.collection('uniqueKeys').doc(hash);
 }
 

@@ -56,6 +56,7 @@ export async function saveRecord(
   const record = await fetchRecord(plantRef.collection(collectionName).doc(id), transaction);
   await assertKeyIsAvailable(request, collectionName);
 
-  if (record) writeRecordChanges(transaction, plantRef, collectionName, record, buildChanges(record));
+  if (record)
+    writeRecordChanges(transaction, plantRef, collectionName, record, buildChanges(record));
   else writeNewRecord(transaction, plantRef, collectionName, id, buildRecord());
 }

@@ -1,15 +1,14 @@
-import {
-  buildWorkOrderRecord,
-  getCopiedWorkOrderFields,
-  workOrderSchema,
-} from '@shiftmark/domain';
+import { buildWorkOrderRecord, getCopiedWorkOrderFields, workOrderSchema } from '@shiftmark/domain';
 import { object, string } from 'yup';
 import { fetchRecord, fetchRecords, fetchRequiredRecord } from '../lib/firestoreReads.js';
 import { createRefusal } from '../lib/refusals.js';
 import { defineRecordCallable, saveRecord } from './saveRecord.js';
 
 function fetchJobCards({ transaction, plantRef, id }) {
-  return fetchRecords(plantRef.collection('jobCards').where('work_order_id', '==', id), transaction);
+  return fetchRecords(
+    plantRef.collection('jobCards').where('work_order_id', '==', id),
+    transaction,
+  );
 }
 
 function copyToJobCards({ transaction, plantRef }, workOrder, cards) {

@@ -1,4 +1,9 @@
-import { addDeactivationTime, ADMIN_ROLES, documentId, staffProfileSchema } from '@shiftmark/domain';
+import {
+  addDeactivationTime,
+  ADMIN_ROLES,
+  documentId,
+  staffProfileSchema,
+} from '@shiftmark/domain';
 import { getAuth } from 'firebase-admin/auth';
 import { boolean, object } from 'yup';
 import { incrementCredentialsVersion } from '../face/credentialChanges.js';

@@ -39,9 +39,9 @@ test.each(['1.000', '1,000', '1.5', '0', '-5'])('refuses the ordered quantity %p
 
 test('casts the empty optional fields of a job card to null', () => {
   const card = { work_order_id: 'order', operation: 'Turning', seq: '10', qty_planned: '5' };
-  expect(jobCardSchema.validateSync({ ...card, machine_id: '', ideal_cycle_sec: '' })).toMatchObject(
-    { machine_id: null, shift_id: null, ideal_cycle_sec: null },
-  );
+  expect(
+    jobCardSchema.validateSync({ ...card, machine_id: '', ideal_cycle_sec: '' }),
+  ).toMatchObject({ machine_id: null, shift_id: null, ideal_cycle_sec: null });
 });
 
 test('lets only a downtime reason be planned', () => {

@@ -20,7 +20,9 @@ describe('planShiftEdit', () => {
     const plan = planShiftEdit({ shift: MORNING, schedule: LATER_MORNING, ...getClockAt('06:30') });
     expect(plan).toMatchObject({
       valid_from: '2027-01-13',
-      previous_versions: [{ start_time: '06:00', valid_from: '2027-01-01', valid_to: '2027-01-12' }],
+      previous_versions: [
+        { start_time: '06:00', valid_from: '2027-01-01', valid_to: '2027-01-12' },
+      ],
     });
   });
 
@@ -65,9 +67,9 @@ describe('planShiftStart', () => {
   test('keeps the gap in which a restored shift was archived', () => {
     const shift = { ...MORNING, archived: true, valid_to: '2027-01-05' };
     const clock = getClockAt('10:00');
-    expect(planShiftStart({ shift, schedule: shift, plantShifts: [shift], ...clock })).toMatchObject(
-      { valid_from: '2027-01-12', previous_versions: [{ valid_to: '2027-01-05' }] },
-    );
+    expect(
+      planShiftStart({ shift, schedule: shift, plantShifts: [shift], ...clock }),
+    ).toMatchObject({ valid_from: '2027-01-12', previous_versions: [{ valid_to: '2027-01-05' }] });
   });
 });
 

@@ -9,7 +9,8 @@ import { RECORD_DEFAULTS } from '../../../test-utils/recordDefaults.js';
 import { createAdministeredPlant, expectRefusal } from '../../../test-utils/setupFixtures.js';
 import { createKioskAccount } from '../../../test-utils/testAccounts.js';
 
-const archive = (call, collection, id) => call(setRecordArchived, { collection, id, archived: true });
+const archive = (call, collection, id) =>
+  call(setRecordArchived, { collection, id, archived: true });
 
 test('editing a machine cannot change its status', async () => {
   const { plant, call } = await createAdministeredPlant();

@@ -112,7 +112,10 @@ describe('setStaffUserActive', () => {
 
   test('clears deactivated_at on reactivation', async () => {
     const { plant, call } = await createAdministeredPlant();
-    const { uid } = await createStaffAccount(plant, 'manager', { active: false, deactivated_at: 1 });
+    const { uid } = await createStaffAccount(plant, 'manager', {
+      active: false,
+      deactivated_at: 1,
+    });
     await call(setStaffUserActive, { uid, active: true });
     expect(await plant.fetchRecord('staffUsers', uid)).toMatchObject({ deactivated_at: null });
   });

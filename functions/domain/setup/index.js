@@ -1,3 +1,4 @@
+export * from './firstSteps.js';
 export * from './masterDataRecords.js';
 export * from './masterDataSchemas.js';
 export * from './plantSchemas.js';

@@ -9,6 +9,7 @@ import {
   REQUIRED_MESSAGE,
   requiredText,
 } from '../common/index.js';
+import { pairingRequestSchema } from '../pairing/index.js';
 import { typedDecimal, typedInteger } from './numberSchemas.js';
 
 const MAX_CYCLE_SEC = 86_400;
@@ -64,3 +65,5 @@ export const reasonSchema = object({
     ),
   icon: nullWhenEmpty(string().matches(/^[a-z-]{1,40}$/, INVALID_MESSAGE)),
 });
+
+export const kioskLabelSchema = pairingRequestSchema.pick(['device_label']);

@@ -88,3 +88,20 @@ export const shiftSchema = object({
     .min(1, createMessage('setup:validation.noWeekday'))
     .default(() => ISO_WEEKDAYS),
 });
+
+/** Lists the parts of `shifts` that fall on an ISO `weekday`, in minutes after its midnight. */
+export function listWeekdaySpans(shifts, weekday) {
+  const previousWeekday = weekday === 1 ? 7 : weekday - 1;
+  return shifts.flatMap((shift) => {
+    const startMinute = toMinuteOfDay(shift.start_time);
+    const endMinute = startMinute + getShiftLengthMinutes(shift);
+    const spans = [];
+    if (shift.weekdays.includes(previousWeekday) && endMinute > DAY_MINUTES) {
+      spans.push({ shift, startMinute: 0, endMinute: endMinute - DAY_MINUTES });
+    }
+    if (shift.weekdays.includes(weekday)) {
+      spans.push({ shift, startMinute, endMinute: Math.min(endMinute, DAY_MINUTES) });
+    }
+    return spans;
+  });
+}

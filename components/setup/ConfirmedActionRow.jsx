@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCallable } from '../../hooks/staff/useCallable.js';
+import { ConfirmDialog } from '../common/ConfirmDialog.jsx';
+import { ListRow } from '../common/ListRow.jsx';
+
+/**
+ * A row that asks first, then calls `callableName` with `data`. A refusal shows in the dialog.
+ * `textKey` selects the texts `setup:<textKey>.{action,question,confirm}`.
+ */
+export function ConfirmedActionRow({
+  textKey,
+  textParams,
+  message,
+  icon,
+  destructive = false,
+  callableName,
+  data,
+  onDone,
+  children,
+}) {
+  const { t } = useTranslation('setup');
+  const [isAsking, setIsAsking] = useState(false);
+  const { mutate, reset, isPending, error } = useCallable(callableName, {
+    onSuccess() {
+      setIsAsking(false);
+      onDone?.();
+    },
+  });
+
+  function askToConfirm() {
+    reset();
+    setIsAsking(true);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        tone={destructive ? 'down' : undefined}
+        title={t(`${textKey}.action`)}
+        trailing={null}
+        onPress={askToConfirm}
+      />
+      <ConfirmDialog
+        visible={isAsking}
+        icon={icon}
+        destructive={destructive}
+        title={t(`${textKey}.question`, textParams)}
+        message={message}
+        confirmLabel={t(`${textKey}.confirm`)}
+        cancelLabel={t('form.notNow')}
+        loading={isPending}
+        error={error}
+        onConfirm={() => mutate(data)}
+        onCancel={() => setIsAsking(false)}
+      >
+        {children}
+      </ConfirmDialog>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { pairingRequestSchema } from '@shiftmark/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSubmitForm } from '../common/useSubmitForm.js';
+import { useCallable } from '../staff/useCallable.js';
+import { usePairThisDevice } from '../staff/usePairThisDevice.js';
+import { useAssignmentOptions } from './useAssignmentOptions.js';
+import { useKiosks } from './useKiosks.js';
+
+/**
+ * Returns the pairing form, whose submit issues a code. `issuedCode.isUsed` turns true once the
+ * machine has a kiosk other than the one it had when the code was issued.
+ */
+export function useKioskPairingForm() {
+  const { t } = useTranslation('setup');
+  const { kiosks } = useKiosks();
+  const machineOptions = useAssignmentOptions().machines;
+  const { mutateAsync: createPairingCode } = useCallable('createPairingCode');
+  const pairThisDevice = usePairThisDevice();
+  const [issued, setIssued] = useState(null);
+  const [isConfirmingDevice, setIsConfirmingDevice] = useState(false);
+  const findKiosk = (machineId) => kiosks.find((kiosk) => kiosk.machine_id === machineId) ?? null;
+
+  const [initialValues] = useState({
+    machine_id: machineOptions.length === 1 ? machineOptions[0].value : null,
+    device_label: t('pairing.defaultLabel'),
+  });
+  const form = useSubmitForm({
+    initialValues,
+    schema: pairingRequestSchema,
+    async submit(values) {
+      const result = await createPairingCode(values);
+      setIssued({ ...result, previousKioskId: findKiosk(values.machine_id)?.id });
+    },
+  });
+
+  async function askToPairThisDevice() {
+    const errors = await form.setTouched({ machine_id: true, device_label: true });
+    pairThisDevice.reset();
+    setIsConfirmingDevice(Object.keys(errors).length === 0);
+  }
+
+  const currentKiosk = findKiosk(form.values.machine_id);
+  return {
+    form,
+    machineOptions,
+    currentKiosk,
+    issuedCode: issued && {
+      ...issued,
+      isUsed: currentKiosk !== null && currentKiosk.id !== issued.previousKioskId,
+    },
+    askToPairThisDevice,
+    deviceDialog: {
+      visible: isConfirmingDevice,
+      loading: pairThisDevice.isPending,
+      error: pairThisDevice.error,
+      onConfirm: () => pairThisDevice.mutate(form.values),
+      onCancel: () => setIsConfirmingDevice(false),
+    },
+  };
+}

@@ -1,0 +1,23 @@
+/** A form route edits the record `params.id`, or adds one when it has none. */
+export const SETUP_ROUTES = {
+  tab: 'Setup',
+  machines: 'MachineList',
+  machineForm: 'MachineForm',
+  shifts: 'ShiftList',
+  shiftForm: 'ShiftForm',
+  operators: 'OperatorList',
+  operatorForm: 'OperatorForm',
+  workOrders: 'WorkOrderList',
+  workOrderForm: 'WorkOrderForm',
+  jobCards: 'JobCardList',
+  jobCardForm: 'JobCardForm',
+  reasons: 'ReasonList',
+  reasonForm: 'ReasonForm',
+  kiosks: 'KioskList',
+  kioskForm: 'KioskForm',
+  kioskPairing: 'PairKiosk',
+  staffUsers: 'StaffUserList',
+  staffUserForm: 'StaffUserForm',
+  staffInvite: 'StaffInvite',
+  plantSettings: 'PlantSettings',
+};

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { InitialsAvatar } from '../../components/common/InitialsAvatar.jsx';
+import { ListRow } from '../../components/common/ListRow.jsx';
+import { TonePill } from '../../components/common/TonePill.jsx';
+import { SetupList } from '../../components/setup/SetupList.jsx';
+import { useArchiveTabs } from '../../hooks/setup/useArchiveTabs.js';
+import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
+
+export function OperatorListScreen({ navigation }) {
+  const { t } = useTranslation('setup');
+  const listProps = useArchiveTabs('operators', 'full_name');
+
+  function renderPill(operator) {
+    if (operator.archived) return undefined;
+    if (!operator.active) return <TonePill label={t('operators.inactive')} />;
+    if (!operator.enrolled_at) return <TonePill tone="idle" label={t('operators.notEnrolled')} />;
+    return undefined;
+  }
+
+  return (
+    <SetupList
+      name="operators"
+      importKind="operators"
+      onAdd={() => navigation.navigate(SETUP_ROUTES.operatorForm)}
+      getSearchTexts={(operator) => [operator.full_name, operator.badge_no]}
+      renderRow={(operator) => (
+        <ListRow
+          leading={<InitialsAvatar name={operator.full_name} />}
+          title={operator.full_name}
+          subtitle={t('operators.badge', { number: operator.badge_no })}
+          trailing={renderPill(operator)}
+          onPress={() => navigation.navigate(SETUP_ROUTES.operatorForm, { id: operator.id })}
+        />
+      )}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+// Numbers are padded so that CNC-2 sorts before CNC-10. Intl.Collator does that too, but each of
+// its comparisons is a native call on Hermes, which is too slow for thousands of rows.
+const toSortKey = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+
+/** Returns a copy of `records` ordered by the text in `field`, ignoring case and accents. */
+export function sortByText(records, field) {
+  return records
+    .map((record) => ({ record, key: toSortKey(record[field]) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ record }) => record);
+}
