@@ -1,1 +1,1 @@
-export {};
+export { commitImport, previewImport } from './importCallables.js';

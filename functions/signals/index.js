@@ -1,1 +1,2 @@
-export {};
+export { postSignal } from './postSignal.js';
+export { createSignalKey, revokeSignalKey } from './signalKeyCallables.js';

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 const MAX_QUOTED_LENGTH = 60;
 
 /** Spreadsheets export `="00417"` to keep leading zeros. */
@@ -8,7 +10,7 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\ufeff]/g;
 export function getCellText(cell) {
   if (cell === null || cell === undefined) return '';
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#VALUE!';
-  return String(cell)
+  return stripVTControlCharacters(String(cell))
     .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')

@@ -35,8 +35,16 @@ export const readFinalStatus = createKeywordReader([
   ],
 ]);
 
-const readTotalLabel = createKeywordReader([
-  [true, 'total, totals, grand total, subtotal, sum, suma, totales, المجموع, الإجمالي'],
-]);
+function createKeywordTest(words) {
+  const readKeyword = createKeywordReader([[true, words]]);
+  return (cell) => readKeyword(cell) === true;
+}
 
-export const isTotalLabel = (cell) => readTotalLabel(cell) === true;
+export const isTotalLabel = createKeywordTest(
+  'total, totals, grand total, subtotal, sum, suma, totales, المجموع, الإجمالي',
+);
+
+/** Only units that change no value. A row that says minutes or kilograms stays an error. */
+export const isUnitLabel = createKeywordTest(
+  'pcs, pc, pieces, ea, nos, units, uds, s, sec, seconds',
+);

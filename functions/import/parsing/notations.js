@@ -45,15 +45,16 @@ function inferAnswer(optionCells) {
   return answers.size === 1 ? [...answers][0] : undefined;
 }
 
-function findQuestion(option, optionCells) {
-  for (const { type, rowNumber, cell, readings } of optionCells) {
-    const likely = listLikelyReadings(type, readings);
-    if (new Set(likely.map(([, value]) => value)).size > 1) {
-      const choices = likely.map(([answer, reading]) => ({ answer, reading }));
-      return { option, row_number: rowNumber, value: getCellExcerpt(cell), choices };
-    }
-  }
-  return null;
+/** A cell is in doubt when the inferred answer makes it unlikely, or when it has two meanings. */
+function isInDoubt({ type, readings }, inferredAnswer) {
+  const likelyValues = new Set(listLikelyReadings(type, readings).map(([, value]) => value));
+  if (!inferredAnswer) return likelyValues.size > 1;
+  return likelyValues.size > 0 && !likelyValues.has(readings[inferredAnswer]);
+}
+
+function createQuestion(option, { rowNumber, cell, readings }) {
+  const choices = listValidReadings(readings).map(([answer, reading]) => ({ answer, reading }));
+  return { option, row_number: rowNumber, value: getCellExcerpt(cell), choices };
 }
 
 /**
@@ -65,8 +66,8 @@ export function resolveNotations({ columns, dataRows, options }) {
   for (const option of ['date_order', 'decimal_separator']) {
     const optionCells = options[option] ? [] : listOptionCells(option, columns, dataRows);
     notations[option] = options[option] ?? inferAnswer(optionCells);
-    const question = notations[option] ? null : findQuestion(option, optionCells);
-    if (question) return { question };
+    const doubtfulCell = optionCells.find((cell) => isInDoubt(cell, notations[option]));
+    if (doubtfulCell) return { question: createQuestion(option, doubtfulCell) };
   }
   return { notations };
 }

@@ -5,22 +5,35 @@ import { resolveNotations } from './notations.js';
 import { parseRows } from './parseRows.js';
 import { readTable } from './readTable.js';
 
-function describeLayout(kind, { sheetName, header, dataRows }, mappingChanges) {
-  const mapping = suggestMapping(kind, header.cells);
+/** For each field: the user's choice, else a recognised column with values, else an empty one. */
+function chooseMapping(kind, columns, mappingChanges) {
+  const withValues = suggestMapping(
+    kind,
+    columns.map(({ label, sample }) => sample && label),
+  );
+  const mapping = suggestMapping(
+    kind,
+    columns.map(({ label }) => label),
+  );
   for (const name of Object.keys(mapping)) {
-    const index = mappingChanges[name];
-    if (index !== undefined) mapping[name] = index < header.cells.length ? index : null;
+    const chosenIndex = mappingChanges[name];
+    if (chosenIndex === undefined) mapping[name] = withValues[name] ?? mapping[name];
+    else mapping[name] = columns[chosenIndex] ? chosenIndex : null;
   }
+  return mapping;
+}
+
+function describeLayout(kind, { sheetName, header, dataRows }, mappingChanges) {
+  const columns = header.cells.map((label, index) => ({
+    label: getCellExcerpt(label),
+    sample: getCellExcerpt(dataRows.find(({ cells }) => !isBlankCell(cells[index]))?.cells[index]),
+  }));
+  const mapping = chooseMapping(kind, columns, mappingChanges);
   return {
     sheet_name: sheetName,
     header_row_number: header.rowNumber,
     row_count: dataRows.length,
-    columns: header.cells.map((label, index) => ({
-      label: getCellExcerpt(label),
-      sample: getCellExcerpt(
-        dataRows.find(({ cells }) => !isBlankCell(cells[index]))?.cells[index],
-      ),
-    })),
+    columns,
     mapping,
     missing_fields: IMPORT_FIELDS[kind]
       .filter(({ name, isRequired }) => isRequired && mapping[name] === null)

@@ -1,8 +1,8 @@
 import { getUniqueKey, groupByKey } from '@shiftmark/domain';
-import { getCellText, isBlankCell } from './cellText.js';
+import { foldKeyword, getCellText, isBlankCell } from './cellText.js';
 import { createImportMessage } from './importErrors.js';
 import { completeJobCardRow, flagProductConflicts, getWorkOrderKey } from './jobCardRows.js';
-import { isTotalLabel } from './keywords.js';
+import { isTotalLabel, isUnitLabel } from './keywords.js';
 import { readCell } from './readCell.js';
 import { getRowWidth } from './readTable.js';
 
@@ -13,8 +13,11 @@ function findLayoutSkipCause({ cells }, header, columns, problems) {
     ({ index }) => getCellText(cells[index]) === getCellText(header.cells[index]),
   );
   if (repeatsHeader) return 'repeatedHeader';
-  const isTotal = problems.length > 0 && isTotalLabel(cells.find((cell) => !isBlankCell(cell)));
-  return isTotal ? 'total' : null;
+  if (problems.length === 0) return null;
+  if (isTotalLabel(cells.find((cell) => !isBlankCell(cell)))) return 'total';
+
+  const isValue = (cell) => foldKeyword(cell) !== '' && !isUnitLabel(cell);
+  return columns.some(({ index }) => isValue(cells[index])) ? null : 'noValues';
 }
 
 function parseRow(dataRow, { header, columns, notations }) {
