@@ -1,7 +1,7 @@
 export const FLOOR_ROUTES = {
   live: 'Live',
   operators: 'Operators',
-  activeJobCards: 'ActiveJobCards',
+  jobCardProgress: 'JobCardProgress',
   machineDetail: 'MachineDetail',
   entryDetail: 'EntryDetail',
   downtimeDetail: 'DowntimeDetail',

@@ -1,2 +1,3 @@
 export * from './hourlyOutput.js';
+export * from './timelinePeriods.js';
 export * from './timelineSegments.js';

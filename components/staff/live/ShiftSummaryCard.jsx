@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../../constants/theme.js';
+import { useShiftPerformance } from '../../../hooks/staff/performance/useShiftPerformance.js';
+import { AppText } from '../../common/AppText.jsx';
+import { Card } from '../../common/Card.jsx';
+import { PerformanceFigures } from '../records/PerformanceFigures.jsx';
+import { StatusBreakdown } from './StatusBreakdown.jsx';
+
+const isEmptyTotal = (total) =>
+  total.planned_min +
+    total.planned_downtime_min +
+    total.good +
+    total.rejected +
+    total.rework +
+    total.scrap ===
+  0;
+
+export function ShiftSummaryCard({ board, isWide }) {
+  const { t } = useTranslation('floor');
+  const report = useShiftPerformance();
+  const hasNoActivity =
+    !board.hasOpenActivity && report.total !== null && isEmptyTotal(report.total);
+  const columnStyle = isWide && styles.column;
+
+  return (
+    <Card style={[styles.card, isWide && styles.wideCard]}>
+      {hasNoActivity ? (
+        <View style={columnStyle}>
+          <AppText role="heading" variant="heading">
+            {t('live.noActivity')}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {t('live.noActivityMessage')}
+          </AppText>
+        </View>
+      ) : (
+        <PerformanceFigures oeeLabel={t('live.shiftOee')} report={report} style={columnStyle} />
+      )}
+      <StatusBreakdown
+        counts={board.statusCounts}
+        selectedStatus={board.statusFilter}
+        onToggle={board.toggleStatusFilter}
+        style={columnStyle}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.xs },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxl, paddingBottom: SPACE.sm },
+  column: { flex: 1 },
+});
