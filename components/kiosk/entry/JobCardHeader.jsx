@@ -1,0 +1,64 @@
+import { getIdealCycleSec, SECOND_MS } from '@shiftmark/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useFormatters } from '../../../hooks/common/useFormatters.js';
+import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
+import { joinDetails, useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { selectMachine } from '../../../redux/kiosk/index.js';
+import { AppText } from '../../common/AppText.jsx';
+import { Card } from '../../common/Card.jsx';
+import { JobCardCount, JobCardProgressBar } from '../JobCardProgress.jsx';
+
+export function JobCardHeader({ jobCard }) {
+  const { t } = useTranslation('kiosk');
+  const { formatDuration } = useFormatters();
+  const { describeStep } = useRecordTexts();
+  const { isCompact } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const machine = useSelector(selectMachine);
+  const remainingCount = jobCard.qty_planned - jobCard.qty_good;
+
+  function describeRemainder() {
+    if (remainingCount === 0) return t('jobCard.planReached');
+    if (remainingCount < 0) return t('jobCard.overPlan', { quantity: -remainingCount });
+    const remainingMs = remainingCount * getIdealCycleSec({ jobCard, machine }) * SECOND_MS;
+    return t('jobCard.remaining', {
+      quantity: remainingCount,
+      duration: formatDuration(remainingMs),
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.names}>
+          <AppText role="heading" variant="title" numberOfLines={1}>
+            {jobCard.operation}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {joinDetails([describeStep(jobCard), jobCard.product])}
+          </AppText>
+        </View>
+        <View style={styles.totals}>
+          <JobCardCount jobCard={jobCard} />
+          <AppText variant="caption" color={remainingCount > 0 ? 'textSecondary' : 'running'}>
+            {describeRemainder()}
+          </AppText>
+        </View>
+      </View>
+      <JobCardProgressBar jobCard={jobCard} height={isCompact ? 8 : 12} />
+    </Card>
+  );
+}
+
+const createStyles = ({ space, isCompact }) => ({
+  card: {
+    gap: isCompact ? space.sm : space.md,
+    paddingHorizontal: isCompact ? space.lg : space.xl,
+    paddingVertical: isCompact ? space.md : space.lg,
+  },
+  row: { flexDirection: 'row', gap: space.lg },
+  names: { flex: 1 },
+  totals: { alignItems: 'flex-end' },
+});

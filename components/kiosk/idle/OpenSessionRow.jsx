@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useFormatters } from '../../../hooks/common/useFormatters.js';
+import { useThemedStyles } from '../../../hooks/common/useTheme.js';
+import { joinDetails, useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import {
+  selectActiveJobCard,
+  selectOpenSession,
+  selectSessionOperator,
+} from '../../../redux/kiosk/index.js';
+import { AppText } from '../../common/AppText.jsx';
+import { InitialsAvatar } from '../../common/InitialsAvatar.jsx';
+
+/** Who is checked in and on which card. It renders nothing without a session. */
+export function OpenSessionRow() {
+  const { t } = useTranslation('kiosk');
+  const { formatTime } = useFormatters();
+  const { describeJobCard, describeProgress } = useRecordTexts();
+  const styles = useThemedStyles(createStyles);
+  const session = useSelector(selectOpenSession);
+  const operator = useSelector(selectSessionOperator);
+  const jobCard = useSelector(selectActiveJobCard);
+  if (!operator) return null;
+
+  return (
+    <View style={styles.row}>
+      <InitialsAvatar name={operator.full_name} />
+      <View style={styles.texts}>
+        <AppText variant="label" numberOfLines={1}>
+          {operator.full_name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {jobCard
+            ? joinDetails([describeJobCard(jobCard), describeProgress(jobCard)])
+            : t('idle.noActiveCard')}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {t('idle.since', { time: formatTime(session.check_in_at) })}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderColor: colors.hairline,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+  },
+  texts: { flex: 1 },
+});
