@@ -37,21 +37,27 @@ export function getPreviousPeriod({ fromDate, toDate }) {
   };
 }
 
-// An invalid date gives NaN, which passes these two tests and fails its own.
-const countDays = (toDate, { parent }) => countDatesInRange(parent.from_date, toDate);
+const reportDateSchema = isoDate().matches(/^2\d{3}-/, { message: INVALID_MESSAGE });
+
+/** Returns a Yup test of the period's day count. An invalid date passes, and fails its own test. */
+function createDayCountTest(isAllowed) {
+  return (toDate, { parent }) =>
+    ![parent.from_date, toDate].every((date) => reportDateSchema.isValidSync(date)) ||
+    isAllowed(countDatesInRange(parent.from_date, toDate));
+}
 
 export const reportPeriodSchema = object({
-  from_date: isoDate(),
-  to_date: isoDate()
+  from_date: reportDateSchema,
+  to_date: reportDateSchema
     .test(
       'order',
       createMessage('performance:errors.periodOrder'),
-      (toDate, context) => !(countDays(toDate, context) < 1),
+      createDayCountTest((dayCount) => dayCount >= 1),
     )
     .test(
       'length',
       createMessage('performance:errors.periodLength', { max: MAX_REPORT_DAYS }),
-      (toDate, context) => !(countDays(toDate, context) > MAX_REPORT_DAYS),
+      createDayCountTest((dayCount) => dayCount <= MAX_REPORT_DAYS),
     ),
 });
 
