@@ -13,22 +13,22 @@ const CACHE_WRITE_INTERVAL_MS = 500;
 // With its default timeout, redux-persist gives up on a slow read and writes over the stored state.
 const NO_TIMEOUT = { timeout: 0 };
 
-// These engines take the state as objects, and serialize each row themselves.
-const ROW_ENGINE = { ...NO_TIMEOUT, serialize: false, deserialize: false };
+/** A row engine takes the state as objects, and serializes each row itself. */
+function createRowConfig(key, engine) {
+  return {
+    ...NO_TIMEOUT,
+    key,
+    storage: engine,
+    serialize: false,
+    deserialize: false,
+    writeFailHandler: engine.scheduleRewrite,
+  };
+}
 
 export function createKioskReducers({ storage }) {
-  const outboxStorage = createOutboxStorage(storage);
-  const outboxConfig = {
-    ...ROW_ENGINE,
-    key: 'outbox',
-    storage: outboxStorage,
-    whitelist: ['items'],
-    writeFailHandler: outboxStorage.scheduleRewrite,
-  };
+  const outboxConfig = createRowConfig('outbox', createOutboxStorage(storage));
   const cacheConfig = {
-    ...ROW_ENGINE,
-    key: 'kioskCache',
-    storage: createCacheStorage(storage),
+    ...createRowConfig('kioskCache', createCacheStorage(storage)),
     throttle: CACHE_WRITE_INTERVAL_MS,
   };
   const singleRowConfig = {

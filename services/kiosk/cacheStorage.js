@@ -54,5 +54,6 @@ export function createCacheStorage(storage) {
     return cache;
   }
 
-  return { getItem, setItem: (key, cache) => writer.writeRows(toRows(cache)) };
+  const setItem = (key, cache) => writer.writeRows(toRows(cache));
+  return { getItem, setItem, scheduleRewrite: writer.scheduleRewrite };
 }

@@ -1,12 +1,13 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@shiftmark/domain';
 
-/** Times that differ by no more than this count as the same. */
-export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
+// A step back of this size is an ordinary adjustment, not a reset.
+const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 
 /** A kiosk is taken to be used, and to reach the server, at least this often. */
 export const MAX_CLOCK_GAP_MS = 365 * DAY_MS;
 
 const WRONG_CLOCK_OFFSET_MS = 5 * MINUTE_MS;
+const MAX_SAMPLE_AGE_MS = MINUTE_MS;
 
 /**
  * Kiosk time is the device's time plus `offset_ms`. `last_time` is the latest kiosk time seen,
@@ -35,13 +36,17 @@ export function advanceClock(clock, deviceTime) {
 /**
  * Returns the clock after a request that left at device time `sentAt`, was stamped `serverTime`
  * and returned at `receivedAt`. An offset within the measurement's error stays, so time never jitters.
+ * Throws when the device's clock has jumped between `sentAt` and `deviceTime`.
  */
-export function calibrateClock(clock, { sentAt, serverTime, receivedAt }) {
+export function calibrateClock(clock, { sentAt, serverTime, receivedAt }, deviceTime) {
+  if (receivedAt < sentAt || deviceTime < receivedAt || deviceTime - sentAt > MAX_SAMPLE_AGE_MS) {
+    throw new Error(`The clock sample from sentAt ${sentAt} is void at deviceTime ${deviceTime}.`);
+  }
   const measuredOffset = Math.round(serverTime - (sentAt + receivedAt) / 2);
   const errorMs = (receivedAt - sentAt) / 2 + SECOND_MS;
   const isUnchanged = Math.abs(measuredOffset - clock.offset_ms) <= errorMs;
   const offset = isUnchanged ? clock.offset_ms : measuredOffset;
-  return { offset_ms: offset, last_time: receivedAt + offset, is_estimated: false };
+  return { offset_ms: offset, last_time: deviceTime + offset, is_estimated: false };
 }
 
 export function getClockStatus(clock) {

@@ -1,6 +1,6 @@
 import { getDoc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { getPlantDocumentRef } from '../outbox/kioskAccess.js';
-import { REQUEST_TIMEOUT_MS, withTimeout } from '../outbox/withTimeout.js';
+import { withTimeout } from '../outbox/withTimeout.js';
 
 /** Tells the server that the kiosk is there, and returns a clock sample for `calibrateClock`. */
 export async function sendHeartbeat({ firebase, clock, appVersion }, pairing, counts) {
@@ -19,10 +19,5 @@ export async function sendHeartbeat({ firebase, clock, appVersion }, pairing, co
   await withTimeout(setDoc(heartbeatRef, heartbeat));
   const receivedAt = clock.now();
   const snapshot = await withTimeout(getDoc(heartbeatRef));
-
-  const elapsedMs = clock.now() - sentAt;
-  if (receivedAt < sentAt || elapsedMs < 0 || elapsedMs > 2 * REQUEST_TIMEOUT_MS) {
-    throw new Error(`The device clock moved by ${elapsedMs} ms during the heartbeat.`);
-  }
   return { sentAt, receivedAt, serverTime: snapshot.get('last_seen').toMillis() };
 }

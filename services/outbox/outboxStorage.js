@@ -3,7 +3,6 @@ import { createRowWriter, parseRow, readRows } from './storageRows.js';
 
 export const ITEM_ROW_PREFIX = 'outbox/item/';
 export const DAMAGED_ROW_PREFIX = 'outbox/damaged/';
-const REWRITE_DELAY_MS = 5000;
 
 const getRowKey = (item) => ITEM_ROW_PREFIX + item.id;
 const getItemId = (rowKey) => rowKey.slice(ITEM_ROW_PREFIX.length);
@@ -49,7 +48,6 @@ export async function writeNewItems(storage, items) {
 /** A redux-persist storage engine that keeps one row for each item. */
 export function createOutboxStorage(storage) {
   const writer = createRowWriter(storage);
-  let rewriteTimer;
 
   async function getItem() {
     const outbox = await readOutbox(storage);
@@ -57,11 +55,6 @@ export function createOutboxStorage(storage) {
     return outbox;
   }
 
-  function scheduleRewrite() {
-    clearTimeout(rewriteTimer);
-    rewriteTimer = setTimeout(() => writer.writeRows().catch(scheduleRewrite), REWRITE_DELAY_MS);
-  }
-
   const setItem = (key, { items = [] }) => writer.writeRows(toRows(items));
-  return { getItem, setItem, scheduleRewrite };
+  return { getItem, setItem, scheduleRewrite: writer.scheduleRewrite };
 }

@@ -1,4 +1,5 @@
-import { CLOCK_TOLERANCE_MS, MAX_CLOCK_GAP_MS } from '../kiosk/correctedClock.js';
+import { isPlausibleTime } from '@shiftmark/domain';
+import { MAX_CLOCK_GAP_MS } from '../kiosk/correctedClock.js';
 import { ITEM_STATUSES } from './outboxItems.js';
 
 /**
@@ -8,7 +9,7 @@ import { ITEM_STATUSES } from './outboxItems.js';
  */
 export function repairEventTimes(items, clock) {
   const now = clock.last_time;
-  const isFuture = (time) => time > now + CLOCK_TOLERANCE_MS;
+  const isFuture = (time) => time > now && !isPlausibleTime(time, now);
   const isPossible = (time) => !isFuture(time) && time > now - MAX_CLOCK_GAP_MS;
   // Each reset starts a new offset, and only readings since the last one are on today's scale.
   const lastOffset = items.at(-1)?.clock_offset_ms;

@@ -1,4 +1,5 @@
 const READ_ATTEMPT_COUNT = 3;
+const REWRITE_DELAY_MS = 5000;
 
 /** Calls `read` again after a failure, and rejects with the error of the last attempt. */
 export async function retryRead(read, attemptCount = READ_ATTEMPT_COUNT) {
@@ -58,6 +59,7 @@ export function createRowWriter(storage, isEqual = Object.is) {
   let storedRows = new Map();
   let latestRows = null;
   let previousWrite = Promise.resolve();
+  let rewriteTimer;
 
   async function writeLatestRows() {
     const rows = latestRows;
@@ -84,5 +86,10 @@ export function createRowWriter(storage, isEqual = Object.is) {
     storedRows = rows;
   }
 
-  return { writeRows, setStoredRows };
+  function scheduleRewrite() {
+    clearTimeout(rewriteTimer);
+    rewriteTimer = setTimeout(() => writeRows().catch(scheduleRewrite), REWRITE_DELAY_MS);
+  }
+
+  return { writeRows, setStoredRows, scheduleRewrite };
 }

@@ -1,4 +1,4 @@
-import { OPERATION_TYPES } from '@shiftmark/domain';
+import { CLOSING_TYPES } from '@shiftmark/domain';
 import { createOutboxItem, getItemSequence } from '../../../services/outbox/outboxItems.js';
 import { writeNewItems } from '../../../services/outbox/outboxStorage.js';
 import { selectCurrentShift, selectPairing } from '../selectors/cacheSelectors.js';
@@ -16,14 +16,12 @@ import { runExclusively } from './runExclusively.js';
 export const UNCHANGED = { outcome: 'unchanged' };
 export const createRefusedResult = (cause) => ({ outcome: 'refused', cause });
 
-// A full outbox still lets the operator end what is open.
-const CLOSING_TYPES = [OPERATION_TYPES.sessionClosed, OPERATION_TYPES.downtimeEnded];
-
 function findSaveProblem(state, operations) {
   if (selectIsKioskRevoked(state)) return 'revoked';
   const storageStatus = selectStorageStatus(state);
   if (storageStatus === 'unreadable') return 'storageFailed';
-  const isClosing = operations.some((operation) => CLOSING_TYPES.includes(operation.type));
+  // A full outbox still lets the operator end what is open.
+  const isClosing = operations.some((operation) => operation.type in CLOSING_TYPES);
   return storageStatus === 'full' && !isClosing ? 'storageFull' : null;
 }
 

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { parseReviewOperation } from '@shiftmark/domain';
+import { isPlausibleTime, parseReviewOperation } from '@shiftmark/domain';
 import { advanceClock, getClockStatus } from '../../../services/kiosk/correctedClock.js';
 import {
   belongsToPairing,
@@ -24,6 +24,12 @@ export const selectKioskTime = (state, deviceTime) =>
 export const selectClockStatus = (state) => getClockStatus(state.kioskDevice.clock);
 export const selectLastServerContactAt = (state) => state.kioskDevice.lastServerContactAt;
 export const selectConnection = (state) => state.kioskConnection.connection;
+
+/** Whether the clock has been reset, or has moved far, since the server last confirmed it. */
+export function selectIsClockInDoubt(state) {
+  const { clock, lastServerContactAt } = state.kioskDevice;
+  return clock.is_estimated || !isPlausibleTime(clock.last_time, lastServerContactAt);
+}
 
 export function selectIsKioskRevoked(state) {
   const pairing = selectPairing(state);

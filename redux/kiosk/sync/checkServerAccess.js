@@ -8,8 +8,8 @@ import { selectPendingItems, selectSyncStatus } from '../selectors/syncSelectors
 import { clockCalibrated } from '../slices/kioskDeviceSlice.js';
 import { itemsChanged } from '../slices/outboxSlice.js';
 
-function applyClockSample({ dispatch, getState }, sample) {
-  const clock = calibrateClock(getState().kioskDevice.clock, sample);
+function applyClockSample({ dispatch, getState }, sample, deviceTime) {
+  const clock = calibrateClock(getState().kioskDevice.clock, sample, deviceTime);
   const changesById = repairEventTimes(selectPendingItems(getState()), clock);
   if (Object.keys(changesById).length > 0) dispatch(itemsChanged(changesById));
   dispatch(clockCalibrated(clock));
@@ -23,7 +23,9 @@ export async function checkServerAccess({ store, services, pairing }) {
   if (!(await isKioskSignedIn(services.firebase, pairing))) return 'signedOut';
   try {
     const sample = await sendHeartbeat(services, pairing, selectSyncStatus(store.getState()));
-    await runExclusively(store.getState, () => applyClockSample(store, sample));
+    await runExclusively(store.getState, () =>
+      applyClockSample(store, sample, services.clock.now()),
+    );
     return 'active';
   } catch (error) {
     if (!isRefusalError(error)) throw error;

@@ -1,5 +1,9 @@
 import { getRetryDelay } from '../../../services/outbox/retryDelay.js';
-import { selectIsKioskRevoked, selectSyncStatus } from '../selectors/syncSelectors.js';
+import {
+  selectIsClockInDoubt,
+  selectIsKioskRevoked,
+  selectSyncStatus,
+} from '../selectors/syncSelectors.js';
 import { connectionChanged, kioskSignedOut } from '../slices/kioskConnectionSlice.js';
 import { kioskRevoked } from '../slices/kioskDeviceSlice.js';
 import { checkServerAccess } from './checkServerAccess.js';
@@ -9,8 +13,8 @@ import { createItemSender } from './createItemSender.js';
 const CONTENTION_CODES = ['aborted', 'failed-precondition', 'already-exists'];
 
 /**
- * The one loop that talks to the server. A heartbeat comes first at the start and after a failure,
- * so nothing is sent with an unchecked clock. `onHeartbeat({ isReconnect })` follows each one.
+ * The one loop that talks to the server. A heartbeat comes first at the start, after a failure and
+ * after a clock jump, so no unchecked time is sent. `onHeartbeat({ isReconnect })` follows each one.
  */
 export function startOutboxReplay({ store, services, pairing, onHeartbeat }) {
   const sender = createItemSender({ store, services, pairing, checkServer });
@@ -41,7 +45,8 @@ export function startOutboxReplay({ store, services, pairing, onHeartbeat }) {
 
   async function replayItems() {
     while (!isStopped && !selectIsKioskRevoked(store.getState())) {
-      if (isHeartbeatDue && !(await checkServer())) return;
+      const needsCheck = isHeartbeatDue || selectIsClockInDoubt(store.getState());
+      if (needsCheck && !(await checkServer())) return;
       if (await sender.sendNext()) failureCount = 0;
       else if (reportedPendingCount > 0) isHeartbeatDue = true;
       else break;
