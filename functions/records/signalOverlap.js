@@ -1,4 +1,5 @@
 import { fetchRecord, fetchRecords } from '../lib/firestoreReads.js';
+import { writeSignalDowntime } from '../signals/signalWrites.js';
 import { fetchOpenMachineRecords } from './openRecords.js';
 
 const collectionName = 'downtimeEvents';
@@ -59,5 +60,19 @@ export function reconcileSignalDowntime({ plantRef, downtimeId }) {
       if (changes) transaction.update(collectionRef.doc(event.id), changes);
       return { ...event, ...changes };
     });
+
+    const resumeAt = findResumeTime({ stop, signal: machine?.signal, events: updatedEvents });
+    if (resumeAt === null) return;
+    const resumed = {
+      source: 'signal',
+      start_at: resumeAt,
+      end_at: null,
+      reason_id: null,
+      planned: false,
+    };
+    writeSignalDowntime(
+      { transaction, plantRef, machineId: stop.machine_id },
+      { created: [resumed], retimed: [] },
+    );
   });
 }
