@@ -7,7 +7,7 @@ import {
   writeLastContact,
 } from './credentialCache.js';
 
-export const CREDENTIAL_LIFETIME_MS = 30 * DAY_MS;
+const CREDENTIAL_LIFETIME_MS = 30 * DAY_MS;
 const CHECK_INTERVAL_MS = 20 * SECOND_MS;
 const CONTACT_WRITE_INTERVAL_MS = HOUR_MS;
 
@@ -31,7 +31,7 @@ export function createCredentialStore({ kioskUid, source, secureStorage, clock }
   let lastContactAt = null;
   /** The plant's credentials_version, or null while there is no connection. */
   let serverVersion = null;
-  let isCacheRead = false;
+  let cacheReadState = 'pending';
   let isCacheStale = false;
   let isDownloading = false;
   let isRunning = false;
@@ -89,23 +89,25 @@ export function createCredentialStore({ kioskUid, source, secureStorage, clock }
 
   /** Applies the cache's rules now: contact, expiry, and a download when the version has moved. */
   function refresh() {
-    if (!isRunning || !isCacheRead) return;
+    if (!isRunning || cacheReadState === 'pending') return;
+    if (cacheReadState === 'failed') restoreCache();
     if (isCacheStale) saveCache();
     if (snapshot.status === 'revoked') return;
 
-    if (credentials && serverVersion === credentials.version) recordContact();
     if (credentials && hasExpired()) erase('expired');
+    if (credentials && serverVersion === credentials.version) recordContact();
     const isOutdated = !credentials || (serverVersion ?? 0) > credentials.version;
     if (isOutdated && !isDownloading) download();
   }
 
+  /** Loads the cache when memory has no credentials. The keychain can be locked at the first try. */
   async function restoreCache() {
     const cache = await enqueueStorageTask(() => readCredentialCache(secureStorage)).catch(
       () => null,
     );
-    isCacheRead = true;
-    if (!cache || snapshot.status === 'revoked') return;
-    if (cache.kioskUid !== kioskUid) return erase('loading');
+    cacheReadState = cache ? 'done' : 'failed';
+    if (!cache || credentials || snapshot.status === 'revoked') return;
+    if (cache.kioskUid !== kioskUid) return saveCache();
 
     lastContactAt = cache.lastContactAt;
     if (hasExpired()) return erase('expired');
