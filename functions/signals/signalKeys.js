@@ -1,12 +1,13 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { fetchRecord, fetchRequiredRecord } from '../lib/firestoreReads.js';
+import { computeSha256 } from '../lib/sha256.js';
 
 const KEY_PREFIX = 'smk_';
 const KEY_BYTE_COUNT = 32;
 
 /** A key has 256 random bits, so a fast hash without a salt is enough to store it. */
 export function hashSignalKey(key) {
-  return createHash('sha256').update(key).digest('hex');
+  return computeSha256(key);
 }
 
 /** Returns the `{ plant_id, machine_id }` that a key belongs to, or null for an unknown key. */
