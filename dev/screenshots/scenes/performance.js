@@ -1,0 +1,144 @@
+import { addDaysToDate, toLocalDate, toTimestamp } from '@shiftmark/domain';
+import { rebuildPlantRollups } from '../../../functions/performance/rebuildPlantRollups.js';
+import { runWithoutTriggers } from '../../../scripts/lib/emulators.js';
+import { buildEntry, buildSession } from '../../../test-utils/performanceRecords.js';
+import { createStaffAccount } from '../../../test-utils/testAccounts.js';
+import { createWorkingPlant } from '../../../test-utils/testPlant.js';
+import { clickControl, waitForText } from '../sceneTools.js';
+
+const ONE_SHOT = { sizes: ['phone'], schemes: ['light'] };
+const CALLABLE_URL = /\/performance$/;
+
+async function openPerformance(openApp, account, beforeLoad) {
+  const page = await openApp({ account, beforeLoad });
+  await clickControl(page, 'Performance', 'tab');
+  return page;
+}
+
+async function waitForReport(page) {
+  await waitForText(page, 'How this is calculated');
+  await page.locator('[aria-busy="true"]').waitFor({ state: 'detached' });
+}
+
+async function scrollTo(page, text) {
+  const target = page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  await target.evaluate((element) => element.parentElement.parentElement.scrollIntoView());
+}
+
+/** A plant whose long names, large counts and slow cycle time strain the layout. */
+async function createStrainedPlant() {
+  const now = Date.now();
+  const toTime = (time) => toTimestamp(addDaysToDate(toLocalDate(now, 'UTC'), -2), time, 'UTC');
+  return runWithoutTriggers(async () => {
+    const plant = await createWorkingPlant();
+    const { machine, operator, reasons } = plant;
+    const owner = { machine_id: machine.id, operator_id: operator.id };
+    await plant.updateRecord('machines', machine.id, { code: 'INJECTION-MOULD-1200' });
+    await plant.updateRecord('operators', operator.id, {
+      full_name: 'María de los Ángeles Fernández de Córdoba y Villanueva',
+    });
+    await plant.updateRecord('reasons', reasons.scrap.id, {
+      label: 'Out of tolerance on the second bore after heat treatment',
+    });
+    await plant.addRecord('checkSessions', buildSession(toTime('06:00'), toTime('12:00'), owner));
+    for (const time of ['07:00', '08:00', '09:00', '10:00']) {
+      const quantities = { good: 99_999, scrap: 4321, reason_ids: [reasons.scrap.id] };
+      await plant.addRecord(
+        'productionEntries',
+        buildEntry(toTime(time), { ...owner, ...quantities }),
+      );
+    }
+    await rebuildPlantRollups({ plantRef: plant.ref, now });
+    return plant;
+  });
+}
+
+export const scenes = {
+  async report({ openApp, capture, getDemoPlant }) {
+    const page = await openPerformance(openApp, (await getDemoPlant()).accounts.manager);
+    await waitForText(page, /OEE against/);
+    await capture(page, 'report', { sizes: ['phone', 'smallPhone', 'tablet'] });
+    for (const language of ['ar', 'es']) {
+      await capture(page, 'report', {
+        language,
+        sizes: ['smallPhone', 'tablet'],
+        schemes: ['light'],
+      });
+    }
+    await scrollTo(page, 'By machine');
+    await capture(page, 'table');
+    await capture(page, 'table', { ...ONE_SHOT, sizes: ['smallPhone'], language: 'es' });
+    await capture(page, 'table', { ...ONE_SHOT, language: 'ar' });
+    await scrollTo(page, 'OEE by day');
+    await capture(page, 'trend', { sizes: ['phone'] });
+    await capture(page, 'trend', { ...ONE_SHOT, language: 'ar' });
+    await scrollTo(page, 'Where the time went');
+    await capture(page, 'pareto', { sizes: ['phone'] });
+    await clickControl(page, '30 days', 'tab');
+    await clickControl(page, 'By operator', 'tab');
+    await waitForReport(page);
+    await capture(page, 'month-by-operator', { ...ONE_SHOT, sizes: ['portraitTablet'] });
+    await clickControl(page, 'Shift', 'tab');
+    await waitForReport(page);
+    await capture(page, 'shift', ONE_SHOT);
+  },
+
+  async sheets({ openApp, capture, getDemoPlant }) {
+    const page = await openPerformance(openApp, (await getDemoPlant()).accounts.manager);
+    await clickControl(page, 'How this is calculated');
+    await capture(page, 'formula', { sizes: ['phone'] });
+    await capture(page, 'formula', { ...ONE_SHOT, language: 'ar' });
+    await clickControl(page, 'Close');
+    await clickControl(page, 'Export as CSV');
+    await capture(page, 'export', ONE_SHOT);
+    await clickControl(page, 'Close');
+    await clickControl(page, 'Custom', 'tab');
+    await capture(page, 'period', ONE_SHOT);
+    await clickControl(page, 'Close');
+    await clickControl(page, /^Filter, Shift/);
+    await capture(page, 'filter', ONE_SHOT);
+    await clickControl(page, 'Morning', 'radio');
+    await waitForReport(page);
+    await clickControl(page, /^[A-Z]+-\d+, OEE/);
+    await page.getByRole('button', { name: 'Back' }).waitFor();
+    await waitForReport(page);
+    await capture(page, 'detail', { sizes: ['phone'] });
+  },
+
+  async longNames({ openApp, capture }) {
+    const account = await createStaffAccount(await createStrainedPlant(), 'manager');
+    const page = await openPerformance(openApp, account);
+    await waitForReport(page);
+    await capture(page, 'capped', { schemes: ['light'] });
+    await clickControl(page, 'By operator', 'tab');
+    await waitForText(page, 'No operator');
+    await scrollTo(page, 'By operator');
+    await capture(page, 'long-names', { schemes: ['light'] });
+    await scrollTo(page, 'Where the time went');
+    await capture(page, 'long-reasons', ONE_SHOT);
+  },
+
+  async states({ openApp, capture }) {
+    const account = await createStaffAccount(await createWorkingPlant(), 'manager');
+    const page = await openPerformance(openApp, account);
+    await waitForText(page, 'No activity in this period');
+    await capture(page, 'empty', { sizes: ['phone'] });
+
+    await page.route(CALLABLE_URL, () => {});
+    await clickControl(page, 'Today', 'tab');
+    await capture(page, 'loading', ONE_SHOT);
+
+    await page.route(CALLABLE_URL, (route) => route.abort());
+    await clickControl(page, '30 days', 'tab');
+    await waitForText(page, 'No connection');
+    await capture(page, 'offline', ONE_SHOT);
+
+    await page.unrouteAll();
+    await page.route(CALLABLE_URL, (route) =>
+      route.fulfill({ status: 429, json: { error: { status: 'RESOURCE_EXHAUSTED' } } }),
+    );
+    await clickControl(page, 'Try again');
+    await waitForText(page, 'This didn’t load');
+    await capture(page, 'error', ONE_SHOT);
+  },
+};
