@@ -9,7 +9,7 @@ import { createTestDevice } from './testDevice.jsx';
 const TABLET_WINDOW = { width: 1280, height: 800, scale: 1, fontScale: 1 };
 const PHONE_WINDOW = { width: 390, height: 844, scale: 1, fontScale: 1 };
 
-configure({ asyncUtilTimeout: 45_000 });
+configure({ asyncUtilTimeout: Number(process.env.TEST_WAIT_MS ?? 45_000) });
 
 // Listeners update the app between a test's steps, as on a device. `act` cannot wrap those updates.
 beforeEach(() => {

@@ -1,11 +1,21 @@
 import { TimezoneContext } from '../../hooks/common/useFormatters.js';
 import { PlantDataContext, usePlantDataSubscription } from '../../hooks/staff/usePlantData.js';
+import { BrandedPage } from '../auth/BrandedPage.jsx';
+import { QueryStateView } from '../common/QueryStateView.jsx';
 
+/** Shows `children` once the plant's own document has loaded, so `plant` is never null in them. */
 export function PlantDataProvider({ children }) {
   const plantData = usePlantDataSubscription();
+  if (!plantData.plant) {
+    return (
+      <BrandedPage>
+        <QueryStateView query={plantData} />
+      </BrandedPage>
+    );
+  }
   return (
     <PlantDataContext value={plantData}>
-      <TimezoneContext value={plantData.plant?.timezone ?? 'UTC'}>{children}</TimezoneContext>
+      <TimezoneContext value={plantData.plant.timezone}>{children}</TimezoneContext>
     </PlantDataContext>
   );
 }

@@ -32,7 +32,7 @@ export function createSceneTools({ browser, metroUrl, outputDirectory }) {
       reducedMotion: 'reduce',
     });
     sizeNamesByPage.set(page, sizeNames);
-    page.setDefaultTimeout(45_000);
+    page.setDefaultTimeout(30_000);
     page.on('pageerror', (error) => console.warn(`  page error: ${error.stack?.slice(0, 600)}`));
     page.on('console', (message) => {
       const isNetworkNoise = /Failed to load resource|@firebase|WebSocket/.test(message.text());

@@ -46,7 +46,7 @@ export function AccountScreen() {
 
   return (
     <ScreenLayout title={t('title')}>
-      <ProfileCard user={user} plantName={plant?.name} />
+      <ProfileCard user={user} plantName={plant.name} />
       <RowGroup>
         {SUPERVISING_ROLES.includes(user.role) && (
           <ListRow
