@@ -1,12 +1,9 @@
 import { deriveMachineStatus, groupByKey, indexById, MINUTE_MS } from '@shiftmark/domain';
+import { sortByText } from '../textSorting.js';
 
 const URGENCY_RANKS = { unexplained: 0, down: 1, idle: 2, offline: 3, running: 4 };
 
 const groupByMachine = (records) => groupByKey(records, (record) => record.machine_id);
-
-/** Pads the numbers in a machine code, so that CNC-2 sorts before CNC-10 without a slow collator. */
-const getCodeSortKey = (code) =>
-  code.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
 
 /** Returns when the status began, or null if that is unknown. */
 function getStatusSince({ machine, status, downtime, lastSeenAt }) {
@@ -76,22 +73,16 @@ export function buildMachineSummaries({
  * longest stop comes first. The rest keep the order of their codes, so tiles stay where they were.
  */
 export function sortByUrgency(summaries) {
-  return summaries
-    .map((summary) => {
-      const { status, reason, downtime, machine } = summary;
-      return {
-        summary,
-        rank: URGENCY_RANKS[status === 'down' && !reason ? 'unexplained' : status],
-        stoppedAt: downtime?.start_at ?? 0,
-        codeKey: getCodeSortKey(machine.code),
-      };
-    })
-    .sort(
-      (first, second) =>
-        first.rank - second.rank ||
-        first.stoppedAt - second.stoppedAt ||
-        (first.codeKey < second.codeKey ? -1 : 1),
-    )
+  const items = summaries.map((summary) => ({
+    summary,
+    code: summary.machine.code,
+    rank: URGENCY_RANKS[
+      summary.status === 'down' && !summary.reason ? 'unexplained' : summary.status
+    ],
+    stoppedAt: summary.downtime?.start_at ?? 0,
+  }));
+  return sortByText(items, 'code')
+    .sort((first, second) => first.rank - second.rank || first.stoppedAt - second.stoppedAt)
     .map(({ summary }) => summary);
 }
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MACHINE_STATUS_STYLES } from '../../../constants/machineStatuses.js';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
-import { useRecentTimeFormatter } from '../../../hooks/staff/records/useRecordTexts.js';
+import { useLastSeenText } from '../../../hooks/staff/records/useRecordTexts.js';
 import { joinSpokenParts, joinTextParts } from '../../../utils/floor/textParts.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
@@ -20,14 +20,10 @@ const TEXT_VARIANTS = {
 function useTileHeadline({ status, elapsedMinutes, lastSeenAt, reasonLabel, operation }) {
   const { t } = useTranslation('floor');
   const { formatDuration } = useFormatters();
-  const formatRecentTime = useRecentTimeFormatter();
+  const lastSeenText = useLastSeenText(lastSeenAt);
   const duration = elapsedMinutes === null ? null : formatDuration(elapsedMinutes * MINUTE_MS);
 
-  if (status === 'offline') {
-    return lastSeenAt
-      ? t('live.lastSeen', { time: formatRecentTime(lastSeenAt) })
-      : t('live.neverSeen');
-  }
+  if (status === 'offline') return lastSeenText;
   if (status === 'down') return joinTextParts([reasonLabel ?? t('unexplained'), duration]);
   if (status === 'running' && operation) return joinTextParts([operation, duration]);
   return duration ? t(`live.statusFor.${status}`, { duration }) : t(`live.statusUntimed.${status}`);

@@ -1,4 +1,4 @@
-import { QUANTITY_FIELDS, toLocalDate } from '@shiftmark/domain';
+import { MINUTE_MS, QUANTITY_FIELDS, SECOND_MS, toLocalDate } from '@shiftmark/domain';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinTextParts } from '../../../utils/floor/textParts.js';
@@ -20,7 +20,7 @@ export function useRecentTimeFormatter() {
 /** Returns functions that describe a record's ids and values in the user's words. */
 export function useRecordTexts() {
   const { t } = useTranslation('floor');
-  const { formatTime } = useFormatters();
+  const { formatTime, formatDuration } = useFormatters();
   const formatRecentTime = useRecentTimeFormatter();
   const { machinesById, operatorsById, shiftsById, reasonsById } = usePlantData();
 
@@ -31,10 +31,25 @@ export function useRecordTexts() {
       text: t(`quantities.${field}`, { quantity: quantities[field] }),
     }));
 
+  const getMachineCode = (id) => machinesById[id]?.code ?? t('unknownMachine');
+  const getOperatorName = (id) => operatorsById[id]?.full_name ?? t('noOperator');
+  const getShiftName = (id) => shiftsById[id]?.name ?? t('outsideShifts');
+
   return {
-    getMachineCode: (id) => machinesById[id]?.code ?? t('unknownMachine'),
-    getOperatorName: (id) => operatorsById[id]?.full_name ?? t('noOperator'),
-    getShiftName: (id) => shiftsById[id]?.name ?? t('outsideShifts'),
+    getMachineCode,
+    getOperatorName,
+    getShiftName,
+    getContextText: (record) =>
+      joinTextParts([
+        getOperatorName(record.operator_id),
+        getMachineCode(record.machine_id),
+        getShiftName(record.shift_id),
+      ]),
+    /** As `formatDuration`, but in seconds below one minute. */
+    formatShortDuration: (durationMs) =>
+      durationMs < MINUTE_MS
+        ? t('seconds', { seconds: Math.max(0, Math.floor(durationMs / SECOND_MS)) })
+        : formatDuration(durationMs),
     getShiftTitle: (id) =>
       shiftsById[id] ? t('shiftTitle', { name: shiftsById[id].name }) : t('outsideShifts'),
     getReasonLabel: (id) => reasonsById[id]?.label ?? t('unexplained'),
@@ -50,4 +65,13 @@ export function useRecordTexts() {
         ? t('session.faceMatch', { score: Math.round(session.match_score * 100) })
         : t('session.approvedBy', { name: session.approved_by_name }),
   };
+}
+
+/** Says when an offline machine was last heard from. `lastSeenAt` is null if it never was. */
+export function useLastSeenText(lastSeenAt) {
+  const { t } = useTranslation('floor');
+  const formatRecentTime = useRecentTimeFormatter();
+  return lastSeenAt
+    ? t('live.lastSeen', { time: formatRecentTime(lastSeenAt) })
+    : t('live.neverSeen');
 }

@@ -1,8 +1,9 @@
+import { INTERVAL_FIELDS, OPEN_CARD_STATUSES } from '@shiftmark/domain';
+
 const RECENT_RECORD_LIMIT = 100;
 
 const SPAN_FIELDS = {
-  checkSessions: { startField: 'check_in_at', endField: 'check_out_at' },
-  downtimeEvents: { startField: 'start_at', endField: 'end_at' },
+  ...INTERVAL_FIELDS,
   runIntervals: { startField: 'start_at', endField: 'end_at' },
 };
 
@@ -33,7 +34,7 @@ export const FINISHED_JOB_CARDS_QUERY = {
 export const OPEN_JOB_CARDS_QUERY = {
   collection: 'jobCards',
   where: [
-    ['status', 'in', ['pending', 'active', 'paused']],
+    ['status', 'in', OPEN_CARD_STATUSES],
     ['work_order_status', '==', 'open'],
   ],
 };

@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../../constants/theme.js';
+import { useCorrectionActions } from '../../../hooks/staff/corrections/useCorrectionActions.js';
+import { useOpenRecord } from '../../../hooks/staff/records/useOpenRecord.js';
+import { useLastSeenText, useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
+import { getJobCardTitle, joinSpokenParts } from '../../../utils/floor/textParts.js';
+import { AppButton } from '../../common/AppButton.jsx';
+import { AppIcon } from '../../common/AppIcon.jsx';
+import { AppText } from '../../common/AppText.jsx';
+import { Card } from '../../common/Card.jsx';
+import { InitialsAvatar } from '../../common/InitialsAvatar.jsx';
+import { ListRow } from '../../common/ListRow.jsx';
+import { MachineStatusPill } from '../../common/MachineStatusPill.jsx';
+import { ProgressBar } from '../../common/ProgressBar.jsx';
+import { ElapsedTimer } from '../records/ElapsedTimer.jsx';
+
+const QUICK_CORRECTIONS = ['explainDowntime', 'endDowntime'];
+
+function StatusLine({ summary: { status, statusSince, downtime } }) {
+  const { getReasonLabel } = useRecordTexts();
+  const isOffline = status === 'offline';
+  const lastSeenText = useLastSeenText(isOffline ? statusSince : null);
+
+  return (
+    <View style={styles.row}>
+      <MachineStatusPill status={status} />
+      <AppText variant="label" numberOfLines={2} style={styles.fill}>
+        {isOffline ? lastSeenText : downtime && getReasonLabel(downtime.reason_id)}
+      </AppText>
+      {!isOffline && statusSince !== null && <ElapsedTimer startAt={statusSince} />}
+    </View>
+  );
+}
+
+function OperatorLine({ summary: { session, jobCard } }) {
+  const { t } = useTranslation('floor');
+  const { getOperatorName } = useRecordTexts();
+  const openRecord = useOpenRecord();
+  if (!session) {
+    return <ListRow icon="person-outline" title={t('noOperator')} subtitle={t('noActiveCard')} />;
+  }
+
+  const name = getOperatorName(session.operator_id);
+  const cardText = jobCard ? getJobCardTitle(jobCard) : t('noActiveCard');
+  const progressText =
+    jobCard && t('progress', { done: jobCard.qty_good, planned: jobCard.qty_planned });
+  const trailing = (
+    <View style={styles.progress}>
+      <AppText variant="caption" weight="semibold">
+        {progressText}
+      </AppText>
+      <AppIcon name="chevron-forward" size={16} color="textMuted" />
+    </View>
+  );
+  return (
+    <ListRow
+      label={joinSpokenParts([name, cardText, progressText])}
+      leading={<InitialsAvatar name={name} />}
+      title={name}
+      subtitle={cardText}
+      trailing={trailing}
+      onPress={() => openRecord('checkSessions', session.id)}
+    />
+  );
+}
+
+/** What the machine is doing now. An open stop can be explained or ended from here. */
+export function MachineStatusCard({ summary }) {
+  const { jobCard, downtime } = summary;
+  const actions = useCorrectionActions('downtimeEvents', downtime).filter(({ name }) =>
+    QUICK_CORRECTIONS.includes(name),
+  );
+
+  return (
+    <Card style={styles.card}>
+      <StatusLine summary={summary} />
+      <OperatorLine summary={summary} />
+      {jobCard && (
+        <ProgressBar ratio={jobCard.qty_good / jobCard.qty_planned} style={styles.spacedItem} />
+      )}
+      {actions.length > 0 && (
+        <View style={[styles.row, styles.spacedItem]}>
+          {actions.map(({ name, label, open }) => (
+            <AppButton
+              key={name}
+              label={label}
+              variant={name === 'explainDowntime' && !downtime.reason_id ? 'primary' : 'secondary'}
+              onPress={open}
+              style={styles.button}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  fill: { flex: 1 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  spacedItem: { marginBottom: SPACE.md },
+  button: { flex: 1, paddingHorizontal: SPACE.sm },
+});

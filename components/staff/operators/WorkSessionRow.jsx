@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../hooks/common/useServices.js';
+import { useJobCardTitles } from '../../../hooks/staff/records/useJobCardTitle.js';
+import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
+import { summarizeSession } from '../../../utils/floor/sessionSummaries.js';
+import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { RecordRow } from '../records/RecordRow.jsx';
+
+/** One session of a work history: its machine, times, check-in method, cards and downtime. */
+export function WorkSessionRow({ session, entries, downtimeEvents }) {
+  const { t } = useTranslation('floor');
+  const { clock } = useServices();
+  const texts = useRecordTexts();
+  const { durationMs, downtimeMs, cards } = summarizeSession({
+    session,
+    entries,
+    downtimeEvents,
+    now: clock.now(),
+  });
+  const cardTitles = useJobCardTitles(cards.map(({ jobCardId }) => jobCardId));
+  const machineCode = texts.getMachineCode(session.machine_id);
+
+  const highlights = cards.map(({ quantities }, index) => ({
+    icon: 'cube-outline',
+    text: joinTextParts([cardTitles[index], texts.getQuantitiesText(quantities)]),
+  }));
+  if (downtimeMs > 0) {
+    const duration = texts.formatShortDuration(downtimeMs);
+    highlights.push({ icon: 'timer-outline', text: t('workHistory.downtime', { duration }) });
+  }
+
+  return (
+    <RecordRow
+      collection="checkSessions"
+      record={session}
+      icon={session.method === 'face' ? 'scan-outline' : 'key-outline'}
+      tone={session.check_out_at === null ? 'running' : undefined}
+      title={t('workHistory.sessionOn', { machine: machineCode })}
+      titleContent={joinTextParts([machineCode, texts.getShiftName(session.shift_id)])}
+      lines={[
+        joinTextParts([
+          texts.getTimeRangeText(session.check_in_at, session.check_out_at),
+          texts.getCheckInMethodText(session),
+        ]),
+      ]}
+      highlights={highlights}
+      time={texts.formatShortDuration(durationMs)}
+    />
+  );
+}
