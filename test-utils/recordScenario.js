@@ -3,10 +3,10 @@ import { createStaffAccount, runCallableAs } from './testAccounts.js';
 import { createWorkingPlant } from './testPlant.js';
 import { createTriggerQueue } from './triggerQueue.js';
 
-/** Creates a working plant with a kiosk, a supervisor and manually delivered triggers. */
-export async function createRecordScenario(connectAs) {
+/** Creates a working plant with a kiosk, a supervisor and a queue for the triggers of `functions`. */
+export async function createRecordScenario(connectAs, functions) {
   const plant = await createWorkingPlant();
-  const triggers = createTriggerQueue(plant);
+  const triggers = createTriggerQueue(plant, functions);
   const supervisor = await createStaffAccount(plant, 'supervisor');
 
   async function pairKiosk(machine) {
