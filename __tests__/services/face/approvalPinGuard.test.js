@@ -1,6 +1,6 @@
 import { DAY_MS, hashApprovalPin, MINUTE_MS } from '@shiftmark/domain';
 import { createApprovalPinGuard } from '../../../services/face/createApprovalPinGuard.js';
-import { createStrictSecureStorage } from '../../../test-utils/strictSecureStorage.js';
+import { createMemorySecureStorage } from '../../../test-utils/memoryStorage.js';
 
 const PIN = '246810';
 const pinHash = hashApprovalPin(PIN, new Uint8Array(16));
@@ -10,7 +10,7 @@ let secureStorage;
 
 beforeEach(() => {
   now = Date.UTC(2027, 0, 11);
-  secureStorage = createStrictSecureStorage();
+  secureStorage = createMemorySecureStorage();
 });
 
 /** Each call makes a new guard, as a restart of the app does. */

@@ -1,6 +1,6 @@
 import { DAY_MS, encodeEmbedding, FACE_MODEL_ID, MINUTE_MS } from '@shiftmark/domain';
 import { createCredentialStore } from '../../../services/face/createCredentialStore.js';
-import { createStrictSecureStorage } from '../../../test-utils/strictSecureStorage.js';
+import { createMemorySecureStorage } from '../../../test-utils/memoryStorage.js';
 import { createAxisEmbedding } from '../../../test-utils/syntheticEmbeddings.js';
 
 const TEMPLATE = encodeEmbedding(createAxisEmbedding(0));
@@ -11,7 +11,7 @@ let stopStore;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.UTC(2027, 0, 11) });
-  secureStorage = createStrictSecureStorage();
+  secureStorage = createMemorySecureStorage();
   server = { isOnline: true, version: 1, operatorIds: ['priya'], approvers: [], downloadCount: 0 };
 });
 
@@ -63,7 +63,7 @@ async function changeEnrolment(operatorIds) {
 }
 
 const getOperatorIds = (store) => store.getSnapshot().templates.map(({ operator_id: id }) => id);
-const getStoredText = () => [...secureStorage.values.values()].join('');
+const getStoredText = () => [...secureStorage.rows.values()].join('');
 
 describe('starting', () => {
   test('downloads the credentials when there is no cache', async () => {
@@ -100,7 +100,7 @@ describe('starting', () => {
 
   test('downloads again when the cache is corrupt', async () => {
     await startStore();
-    secureStorage.values.set('credentials.a.0', '{"templ');
+    secureStorage.rows.set('credentials.a.0', '{"templ');
     expect(getOperatorIds(await startStore())).toEqual(['priya']);
   });
 
