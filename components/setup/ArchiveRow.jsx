@@ -6,9 +6,11 @@ import { ConfirmedActionRow } from './ConfirmedActionRow.jsx';
 export function ArchiveRow({ collectionName, record, name }) {
   const { t } = useTranslation('setup');
   const archives = !isRecordArchived(collectionName, record);
+  const textKey = archives ? 'archive' : 'restore';
   return (
     <ConfirmedActionRow
-      textKey={archives ? 'archive' : 'restore'}
+      title={t(`${collectionName}.${textKey}`)}
+      textKey={textKey}
       textParams={{ name }}
       message={archives ? t(`${collectionName}.archiveMessage`) : t('restore.message')}
       icon={archives ? 'archive-outline' : 'arrow-undo-outline'}

@@ -6,26 +6,23 @@ import { ListRow } from '../common/ListRow.jsx';
 
 /**
  * A row that asks first, then calls `callableName` with `data`. A refusal shows in the dialog.
- * `textKey` selects the texts `setup:<textKey>.{action,question,confirm}`.
+ * `textKey` selects the texts `setup:<textKey>.{action,question,confirm}`; `title` replaces the first.
  */
 export function ConfirmedActionRow({
   textKey,
   textParams,
+  title,
   message,
   icon,
   destructive = false,
   callableName,
   data,
-  onDone,
   children,
 }) {
   const { t } = useTranslation('setup');
   const [isAsking, setIsAsking] = useState(false);
   const { mutate, reset, isPending, error } = useCallable(callableName, {
-    onSuccess() {
-      setIsAsking(false);
-      onDone?.();
-    },
+    onSuccess: () => setIsAsking(false),
   });
 
   function askToConfirm() {
@@ -38,7 +35,7 @@ export function ConfirmedActionRow({
       <ListRow
         icon={icon}
         tone={destructive ? 'down' : undefined}
-        title={t(`${textKey}.action`)}
+        title={title ?? t(`${textKey}.action`)}
         trailing={null}
         onPress={askToConfirm}
       />
