@@ -1,0 +1,164 @@
+import { SECOND_MS } from '@shiftmark/domain';
+import { fireEvent } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import {
+  createEnrolledPlant,
+  expectStoredRecords,
+  logGoodParts,
+  renderEntryForm,
+  tapControl,
+  typeDigits,
+  typeQuantity,
+} from '../../../test-utils/kioskDriver.js';
+
+let plant;
+let app;
+
+beforeEach(async () => {
+  plant = await createEnrolledPlant();
+  app = await renderEntryForm(plant);
+});
+
+test('an empty form says why Submit is blocked', () => {
+  expect(app.getByLabelText('Submit')).toBeDisabled();
+  expect(app.getByText('Enter at least one quantity.')).toBeOnTheScreen();
+});
+
+test("the toast shows the card's updated total", async () => {
+  await logGoodParts(app, 50);
+
+  await logGoodParts(app, 12);
+
+  expect(await app.findByText('Turning, WO-1042: 62 of 600 done')).toBeOnTheScreen();
+});
+
+test('a stepper never goes below 0', async () => {
+  await tapControl(app, 'Good: one less');
+  await tapControl(app, 'Good: one more');
+
+  expect(await app.findByLabelText('Good 1')).toBeOnTheScreen();
+});
+
+test('holding a stepper repeats its step', async () => {
+  fireEvent(app.getByLabelText('Rework: one more'), 'longPress');
+
+  expect(await app.findByLabelText(/^Rework ([3-9]|\d\d+)$/)).toBeOnTheScreen();
+  fireEvent(app.getByLabelText('Rework: one more'), 'pressOut');
+});
+
+test('the pad refuses 100000 and says why', async () => {
+  await typeDigits(app, 100_000);
+
+  await app.findByText('One entry can hold up to 99,999');
+  expect(app.getByLabelText('Good 10,000')).toBeOnTheScreen();
+});
+
+test('the delete key removes the last digit', async () => {
+  await typeDigits(app, 123);
+
+  await tapControl(app, 'Delete last digit');
+
+  expect(await app.findByLabelText('Good 12')).toBeOnTheScreen();
+});
+
+test('a lost batch is saved with no good parts', async () => {
+  await typeQuantity(app, 'Scrap', 2);
+  await tapControl(app, 'Out of tolerance');
+
+  await tapControl(app, 'Submit');
+
+  await expectStoredRecords(plant, 'productionEntries', [{ good: 0, scrap: 2 }]);
+});
+
+test('each kind of defect is asked for its own reason in turn', async () => {
+  await typeQuantity(app, 'Rejected', 1);
+  await typeQuantity(app, 'Rework', 2);
+  await typeQuantity(app, 'Scrap', 3);
+
+  await tapControl(app, 'Out of tolerance');
+  await tapControl(app, 'Surface defect');
+  await tapControl(app, 'Burrs');
+  await tapControl(app, 'Submit');
+
+  const { reject, rework, scrap } = plant.reasons;
+  await expectStoredRecords(plant, 'productionEntries', [
+    { rejected: 1, rework: 2, scrap: 3, reason_ids: [reject.id, rework.id, scrap.id] },
+  ]);
+});
+
+test('a remark of up to 250 characters is saved with the entry', async () => {
+  const remarks = 'x'.repeat(250);
+  await tapControl(app, 'Add a remark');
+  await app.type('What should the supervisor know?', remarks);
+  expect(app.getByLabelText('What should the supervisor know?')).toHaveProp('maxLength', 250);
+  await tapControl(app, 'Done');
+
+  await logGoodParts(app, 5);
+
+  await expectStoredRecords(plant, 'productionEntries', [{ remarks }]);
+});
+
+test('two rapid taps on Submit save one entry', async () => {
+  await typeDigits(app, 50);
+  const button = app.getByLabelText('Submit');
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await app.findByText('Last entry: 50 good');
+  await app.findByText('All saved');
+  await expectStoredRecords(plant, 'productionEntries', [{ good: 50 }]);
+});
+
+test('a quantity far beyond the cycle time is saved only after a confirmation', async () => {
+  await typeDigits(app, 500);
+  await tapControl(app, 'Submit');
+  await app.findByText('Is 500 good right?');
+  await tapControl(app, 'Change it');
+  expect(await app.findByLabelText('Good 500')).toBeOnTheScreen();
+
+  await tapControl(app, 'Submit');
+  await tapControl(app, 'Yes, it’s right');
+
+  await expectStoredRecords(plant, 'productionEntries', [{ good: 500 }]);
+});
+
+test('Undo voids the last entry and keeps it in the audit trail', async () => {
+  await logGoodParts(app, 50);
+
+  await tapControl(app, /^Undo · /);
+
+  await app.findByLabelText('0 of 600 done');
+  await expectStoredRecords(plant, 'productionEntries', [{ good: 50, status: 'voided' }]);
+});
+
+test('Undo ends after 60 seconds', async () => {
+  await logGoodParts(app, 50);
+  await app.findByLabelText(/^Undo · /);
+
+  app.services.clock.advance(61 * SECOND_MS);
+
+  expect(await app.findByLabelText('Undo')).toBeDisabled();
+});
+
+test('a failed disk write is reported and keeps the input', async () => {
+  await typeDigits(app, 50);
+  jest.spyOn(app.services.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await tapControl(app, 'Submit');
+
+  await app.findByText('That wasn’t saved');
+  expect(app.getByLabelText('Good 50')).toBeOnTheScreen();
+  app.services.storage.multiSet.mockRestore();
+});
+
+test('every control has a label and a target of at least 56 points', () => {
+  const controls = [...app.getAllByRole('button'), ...app.getAllByRole('radio')];
+
+  expect(controls.length).toBeGreaterThan(25);
+  for (const { props } of controls) {
+    const { minWidth, minHeight } = StyleSheet.flatten(props.style);
+    expect(props.accessibilityLabel).toBeTruthy();
+    expect(Math.min(minWidth, minHeight)).toBeGreaterThanOrEqual(56);
+  }
+});

@@ -1,0 +1,96 @@
+import {
+  addApprover,
+  APPROVAL_PIN,
+  createEnrolledPlant,
+  expectStoredRecords,
+  logGoodParts,
+  presentFace,
+  renderCheckedInKiosk,
+  renderEntryForm,
+  tapControl,
+  typeDigits,
+  typeQuantity,
+} from '../../../test-utils/kioskDriver.js';
+import { renderKioskApp } from '../../../test-utils/renderApp.jsx';
+
+async function renderPlannedHundred() {
+  const plant = await createEnrolledPlant({ jobCardFields: { qty_planned: 100 } });
+  const supervisor = await addApprover(plant);
+  return { plant, supervisor, app: await renderEntryForm(plant) };
+}
+
+async function requestOverride(app) {
+  await presentFace(app, null);
+  await tapControl(app, 'Supervisor check-in');
+  await tapControl(app, /^Priya Nair/);
+}
+
+test('an override works offline and records its approver', async () => {
+  const plant = await createEnrolledPlant();
+  const supervisor = await addApprover(plant);
+  const app = await renderKioskApp(plant);
+  await requestOverride(app);
+  await app.findByLabelText('Dana Morris');
+  app.device.setOnline(false);
+
+  await typeDigits(app, APPROVAL_PIN);
+
+  await app.findByText('Pick a job card');
+  app.device.setOnline(true);
+  await expectStoredRecords(plant, 'checkSessions', [
+    { method: 'supervisor_override', approved_by: supervisor.uid },
+  ]);
+});
+
+test('five wrong PINs lock the pad', async () => {
+  const plant = await createEnrolledPlant();
+  await addApprover(plant);
+  const app = await renderKioskApp(plant);
+  await requestOverride(app);
+
+  await typeDigits(app, '111111');
+  await app.findByText('Wrong PIN. 4 tries left.');
+  await typeDigits(app, '111111'.repeat(4));
+
+  await app.findByText('Too many wrong tries. Try again in 5 min.');
+  expect(app.getByLabelText('1')).toBeDisabled();
+});
+
+test('with 100 planned, 80 and 30 are accepted and 1 more needs approval', async () => {
+  const { plant, supervisor, app } = await renderPlannedHundred();
+  await logGoodParts(app, 80);
+  await logGoodParts(app, 30);
+
+  await typeQuantity(app, 'Good', 1);
+  await tapControl(app, 'Submit');
+  await app.findByText('A supervisor must approve this');
+  await typeDigits(app, APPROVAL_PIN);
+
+  await expectStoredRecords(plant, 'productionEntries', [
+    { good: 80, approved_by: null },
+    { good: 30, approved_by: null },
+    { good: 1, approved_by: supervisor.uid },
+  ]);
+});
+
+test('cancelling an approval keeps the quantity', async () => {
+  const { app } = await renderPlannedHundred();
+  await typeQuantity(app, 'Good', 111);
+  await tapControl(app, 'Submit');
+
+  await tapControl(app, 'Cancel');
+
+  expect(await app.findByLabelText('Good 111')).toBeOnTheScreen();
+});
+
+test('"Call supervisor" raises an alert while working', async () => {
+  const plant = await createEnrolledPlant();
+  const app = await renderCheckedInKiosk(plant);
+
+  await tapControl(app, 'Call supervisor');
+
+  await app.findByLabelText('Supervisor called');
+  await expectStoredRecords(plant, 'kioskEvents', [
+    { type: 'supervisor_requested', operator_id: plant.operator.id },
+  ]);
+});
