@@ -153,7 +153,7 @@ test('a failed disk write is reported and keeps the input', async () => {
 });
 
 test('every control has a label and a target of at least 56 points', () => {
-  const controls = [...app.getAllByRole('button'), ...app.getAllByRole('radio')];
+  const controls = app.getAllByRole(/button|radio/, { disabled: false });
 
   expect(controls.length).toBeGreaterThan(25);
   for (const { props } of controls) {

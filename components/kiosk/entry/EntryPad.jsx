@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { AppButton } from '../../common/AppButton.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';
-import { TouchSurface } from '../../common/TouchSurface.jsx';
 import { NumberPad } from '../NumberPad.jsx';
 
 /** Not dimmed like a disabled button, since its reason must stay legible. */
@@ -11,8 +11,10 @@ function BlockedSubmitButton({ reason, isWarning }) {
   const { t } = useTranslation('kiosk');
   const styles = useThemedStyles(createStyles);
   return (
-    <TouchSurface
-      label={t('entry.submit')}
+    <View
+      accessible
+      role="button"
+      aria-label={t('entry.submit')}
       aria-disabled
       accessibilityHint={reason}
       style={[styles.submit, styles.blocked, isWarning && styles.warning]}
@@ -28,7 +30,7 @@ function BlockedSubmitButton({ reason, isWarning }) {
       >
         {reason}
       </AppText>
-    </TouchSurface>
+    </View>
   );
 }
 
