@@ -26,7 +26,8 @@ export function flagRecord({ plantRef, collectionName, record, cause, now }) {
 }
 
 export function wasActiveAt(person, timestamp) {
-  return Boolean(person) && (person.active || timestamp < (person.deactivated_at ?? 0));
+  if (!person) return false;
+  return (person.active && !person.archived) || timestamp < (person.deactivated_at ?? 0);
 }
 
 async function hasValidApprover(plantRef, record, timestamp) {

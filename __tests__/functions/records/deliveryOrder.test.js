@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { sample, shuffledSubarray } from 'fast-check';
 import { getTestTime } from '../../../test-utils/operationSender.js';
 import { createRecordScenario } from '../../../test-utils/recordScenario.js';
 import { setUpRulesProject } from '../../../test-utils/rulesEnvironment.js';
@@ -30,7 +30,7 @@ async function sendShift(scenario) {
 }
 
 const shuffleWithSeed = (seed) => (calls) =>
-  fc.sample(fc.shuffledSubarray(calls, { minLength: calls.length }), { seed, numRuns: 1 })[0];
+  sample(shuffledSubarray(calls, { minLength: calls.length }), { seed, numRuns: 1 })[0];
 
 test.each([1, 2, 3, 4])(
   'shuffled and repeated triggers give the same state (seed %i)',

@@ -37,6 +37,12 @@ describe('a deactivated operator', () => {
   });
 });
 
+test('an archived operator is flagged for a later check-in', async () => {
+  const changes = { archived: true, deactivated_at: getTestTime(-5) };
+  await plant.updateRecord('operators', plant.operator.id, changes);
+  expect(await fetchFlagsAfterTriggers()).toEqual([['operator_inactive', session.id]]);
+});
+
 describe('an approval', () => {
   test('by a deactivated supervisor is flagged', async () => {
     await deactivate('staffUsers', scenario.supervisor.uid, 0);
