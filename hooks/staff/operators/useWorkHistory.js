@@ -5,6 +5,7 @@ import { fetchWorkHistoryPage } from '../../../services/api/workHistory.js';
 import { isConnectionError } from '../../../utils/userMessages.js';
 import { useServices } from '../../common/useServices.js';
 import { useShiftCalendar } from '../performance/useShiftCalendar.js';
+import { getOfflineRetryInterval } from '../records/offlineRetry.js';
 import { useStaffUser } from '../useStaffUser.js';
 
 export const WORK_HISTORY_QUERY_KEY = ['workHistory'];
@@ -33,6 +34,7 @@ export function useWorkHistory({ operatorId, fromDate, toDate }) {
     getNextPageParam: (page) => page.nextCursor,
     // Leaving the screen drops the pages, so the next visit reads only a current first page.
     gcTime: 0,
+    refetchInterval: getOfflineRetryInterval,
   });
 
   const days = useMemo(() => {
@@ -46,7 +48,7 @@ export function useWorkHistory({ operatorId, fromDate, toDate }) {
   return {
     query: { status: getQueryStatus(history), error: history.error, retry: history.refetch },
     days,
-    isRefreshing: history.isRefetching,
+    isRefreshing: history.isRefetching && !history.error,
     refresh: () => history.refetch(),
     hasNextPage: history.hasNextPage,
     isLoadingNextPage: history.isFetchingNextPage,

@@ -6,6 +6,7 @@ import { createJobCardQuery } from '../../../services/api/queries/floorQueries.j
 import { getJobCardTitle } from '../../../utils/floor/textParts.js';
 import { useServices } from '../../common/useServices.js';
 import { useStaffUser } from '../useStaffUser.js';
+import { getOfflineRetryInterval } from './offlineRetry.js';
 
 const TITLE_STALE_TIME_MS = 10 * MINUTE_MS;
 const PENDING_TITLE = '…';
@@ -20,6 +21,7 @@ export function useJobCardTitles(jobCardIds) {
       queryKey: ['jobCardTitle', plantId, jobCardId],
       queryFn: () => fetchQuery(firebase, plantId, createJobCardQuery(jobCardId)),
       staleTime: TITLE_STALE_TIME_MS,
+      refetchInterval: getOfflineRetryInterval,
     })),
   });
 
