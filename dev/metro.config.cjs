@@ -7,7 +7,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 config.resolver.nodeModulesPaths = [join(repositoryRoot, 'node_modules')];
 config.resolver.assetExts.push('tflite');
-config.server.unstable_serverRoot = repositoryRoot;
 config.server.enhanceMiddleware = (middleware) => (request, response, next) =>
   serveFaceRuntime(request, response, () => middleware(request, response, next));
 

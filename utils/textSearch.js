@@ -1,4 +1,4 @@
-const normalizeText = (text) =>
+export const normalizeText = (text) =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
