@@ -27,27 +27,29 @@ export function pickHour(app, fieldLabel, hour) {
   return app.pickDateTime(fieldLabel, new Date(2027, 0, 10, hour));
 }
 
-/** Saves the form titled `title`, and waits until its screen has closed. */
-export async function saveForm(app, title) {
+/** Saves the form on screen, and waits until its screen has closed. */
+export async function saveForm(app) {
+  const saveButton = app.getByLabelText('Save');
   await app.press('Save');
-  await waitFor(() => expect(app.queryByRole('heading', { name: title })).toBeNull());
+  // The assertion is on a boolean, since Jest takes seconds to print an element on each retry.
+  await waitFor(() => expect(app.queryAllByLabelText('Save').includes(saveButton)).toBe(false));
 }
 
 export async function submitMachineForm(app) {
   await fillFields(app, { Code: 'CNC-04', Name: 'Lathe', 'Ideal cycle time (seconds)': '30' });
-  await saveForm(app, 'New machine');
+  await saveForm(app);
 }
 
 export async function submitShiftForm(app) {
   await app.type('Name', 'Morning');
   await pickHour(app, 'Starts', 6);
   await pickHour(app, 'Ends', 14);
-  await saveForm(app, 'New shift');
+  await saveForm(app);
 }
 
 export async function submitOperatorForm(app) {
   await fillFields(app, { 'Full name': 'Priya Nair', 'Badge number': '00417' });
-  await saveForm(app, 'New operator');
+  await saveForm(app);
 }
 
 /** Adds a card for CNC-04 to a work order that it creates on the way. */
@@ -58,8 +60,8 @@ export async function submitJobCardForm(app) {
     Product: 'Drive shaft 32 mm',
     'Quantity ordered': '600',
   });
-  await saveForm(app, 'New work order');
+  await saveForm(app);
   await app.type('Operation', 'Turning');
   await chooseOption(app, 'Machine', /^CNC-04/);
-  await saveForm(app, 'New job card');
+  await saveForm(app);
 }

@@ -20,14 +20,15 @@ export function ConfirmedActionRow({
   children,
 }) {
   const { t } = useTranslation('setup');
-  const [isAsking, setIsAsking] = useState(false);
+  // The live record can change `textKey` before the call returns, which closes the dialog too.
+  const [askedTextKey, setAskedTextKey] = useState(null);
   const { mutate, reset, isPending, error } = useCallable(callableName, {
-    onSuccess: () => setIsAsking(false),
+    onSuccess: () => setAskedTextKey(null),
   });
 
   function askToConfirm() {
     reset();
-    setIsAsking(true);
+    setAskedTextKey(textKey);
   }
 
   return (
@@ -40,7 +41,7 @@ export function ConfirmedActionRow({
         onPress={askToConfirm}
       />
       <ConfirmDialog
-        visible={isAsking}
+        visible={askedTextKey === textKey}
         icon={icon}
         destructive={destructive}
         title={t(`${textKey}.question`, textParams)}
@@ -50,7 +51,7 @@ export function ConfirmedActionRow({
         loading={isPending}
         error={error}
         onConfirm={() => mutate(data)}
-        onCancel={() => setIsAsking(false)}
+        onCancel={() => setAskedTextKey(null)}
       >
         {children}
       </ConfirmDialog>

@@ -32,7 +32,7 @@ export function JobCardRow({ jobCard, showsWorkOrder = true }) {
       title={`${showsWorkOrder ? jobCard.work_order_number : jobCard.seq} · ${jobCard.operation}`}
       subtitle={showsWorkOrder ? `${jobCard.product}\n${details}` : details}
       trailing={<JobCardStatePill status={jobCard.status} />}
-      onPress={() => navigation.push(SETUP_ROUTES.jobCardForm, { id: jobCard.id })}
+      onPress={() => navigation.navigate(SETUP_ROUTES.jobCardForm, { id: jobCard.id })}
     />
   );
 }

@@ -25,7 +25,7 @@ export function WorkOrderDetails({ workOrder }) {
   const textKey = isOpen ? 'workOrders.close' : 'workOrders.reopen';
 
   const addJobCard = () =>
-    navigation.push(SETUP_ROUTES.jobCardForm, {
+    navigation.navigate(SETUP_ROUTES.jobCardForm, {
       presetValues: getNextCardValues(workOrder, jobCards),
     });
 

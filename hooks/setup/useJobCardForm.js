@@ -39,6 +39,14 @@ export function useJobCardForm(jobCard) {
     if (presetValues) applyPresetValues();
   }, [presetValues]);
 
+  const chosenOrder = workOrders.records.find(({ id }) => id === form.values.work_order_id);
+  const suggestQuantity = useEffectEvent((quantity) => {
+    if (form.values.qty_planned === '') form.setFieldValue('qty_planned', String(quantity));
+  });
+  useEffect(() => {
+    if (chosenOrder) suggestQuantity(chosenOrder.qty_ordered);
+  }, [chosenOrder]);
+
   const workOrderOptions = useMemo(
     () =>
       sortByText(workOrders.records, 'number').map((workOrder) => ({

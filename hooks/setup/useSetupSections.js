@@ -73,7 +73,7 @@ export function useSetupSections() {
     operators:
       unenrolledCount > 0 &&
       `${describeCount('operators')} · ${t('operators.unenrolledCount', { count: unenrolledCount })}`,
-    plantSettings: plant?.timezone.replaceAll('_', ' '),
+    plantSettings: plant.timezone.replaceAll('_', ' '),
   };
 
   return Object.entries(SECTION_ROWS).map(([sectionName, rowNames]) => ({

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/common/AppButton.jsx';
 import { FormSelectField } from '../../components/common/form/FormSelectField.jsx';
 import { FormTextField } from '../../components/common/form/FormTextField.jsx';
+import { PlaceholderBlock } from '../../components/common/ListSkeleton.jsx';
 import { NoticeBanner } from '../../components/common/NoticeBanner.jsx';
+import { QueryStateView } from '../../components/common/QueryStateView.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { SectionTitle } from '../../components/common/SectionTitle.jsx';
 import { ArchiveRow } from '../../components/setup/ArchiveRow.jsx';
@@ -19,21 +21,23 @@ import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
 function WorkOrderChoice({ workOrders, options }) {
   const { t } = useTranslation('setup');
   const navigation = useNavigation();
-  const hasNoOpenOrder = workOrders.status === 'ready' && options.length === 0;
+  const hasNoOpenOrder = options.length === 0;
   return (
     <FieldCard>
-      <FormSelectField
-        name="work_order_id"
-        label={t('fields.workOrder')}
-        options={options}
-        disabled={options.length === 0}
-        placeholder={hasNoOpenOrder ? t('jobCards.noOpenOrder') : undefined}
-      />
+      <QueryStateView query={workOrders} skeleton={<PlaceholderBlock height={72} />}>
+        <FormSelectField
+          name="work_order_id"
+          label={t('fields.workOrder')}
+          options={options}
+          disabled={hasNoOpenOrder}
+          placeholder={hasNoOpenOrder ? t('jobCards.noOpenOrder') : undefined}
+        />
+      </QueryStateView>
       <AppButton
         variant="tinted"
         icon="add"
         label={t('workOrders.new')}
-        onPress={() => navigation.push(SETUP_ROUTES.workOrderForm, { isForJobCard: true })}
+        onPress={() => navigation.navigate(SETUP_ROUTES.workOrderForm, { isForJobCard: true })}
       />
     </FieldCard>
   );

@@ -21,7 +21,7 @@ export function SetupScreen({ navigation }) {
     <ScreenLayout
       isTab
       title={t('common:tabs.Setup')}
-      subtitle={plant?.name}
+      subtitle={plant.name}
       headerAction={<AccountButton />}
     >
       <QueryStateView query={query}>

@@ -21,7 +21,7 @@ export function WorkOrderListScreen({ navigation }) {
   const listProps = useQueryTabs(WORK_ORDER_QUERIES, sortWorkOrders);
 
   function renderDuePill({ due_date: dueDate, status }) {
-    if (!dueDate || !plant) return undefined;
+    if (!dueDate) return undefined;
     const date = formatDate(dueDate, 'short');
     const isOverdue = status === 'open' && dueDate < toLocalDate(now, plant.timezone);
     return isOverdue ? (

@@ -2,6 +2,7 @@ import {
   findOverlappingShift,
   getShiftLengthMinutes,
   ISO_WEEKDAYS,
+  listWeekdaySpans,
   shiftSchema,
 } from '@shiftmark/domain';
 
@@ -54,4 +55,11 @@ test.each([
   ['runs on other days', buildShift('06:00', '18:00', [6]), buildShift('06:00', '14:00', [1])],
 ])('finds no overlap with a shift that %s', (description, shift, otherShift) => {
   expect(findOverlappingShift(shift, [otherShift])).toBeNull();
+});
+
+test('shows the end of Sunday’s night shift on Monday', () => {
+  const sundayNight = buildShift('22:00', '06:00', [7]);
+  expect(listWeekdaySpans([sundayNight], 1)).toEqual([
+    { shift: sundayNight, startMinute: 0, endMinute: 360 },
+  ]);
 });

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { PAIRING_CODE_LIFETIME_MS } from '@shiftmark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { pairKiosk } from '../../../functions/pairing/index.js';
+import { callFunction } from '../../../services/api/callFunction.js';
 import {
   chooseOption,
   fillFields,
   renderSetup,
   saveForm,
 } from '../../../test-utils/setupScreens.js';
-import {
-  createKioskAccount,
-  createStaffAccount,
-  runCallableAs,
-} from '../../../test-utils/testAccounts.js';
+import { createKioskAccount, createStaffAccount } from '../../../test-utils/testAccounts.js';
+import { createTestFirebase } from '../../../test-utils/testFirebase.js';
 import { createTestPlant } from '../../../test-utils/testPlant.js';
 
 const PAIRING_CODE_PATTERN = /^\w{4}\W\w{4}\W\w{4}$/;
@@ -53,7 +50,7 @@ async function fetchEmailedLinkTypes(email) {
 describe('kiosks', () => {
   test('says when a tablet has used the code on screen', async () => {
     const { app, code } = await renderPairingCode();
-    await runCallableAs(null, pairKiosk, { code });
+    await callFunction(await createTestFirebase(), 'pairKiosk', { code });
     expect(await app.findByText('CNC-04 has its kiosk')).toBeOnTheScreen();
   });
 
@@ -106,7 +103,7 @@ describe('staff', () => {
     const app = await renderSetup(plant, 'Staff');
     await app.press(/^Sam Reyes/);
     await chooseOption(app, 'Role', /^Supervisor/);
-    await saveForm(app, 'Sam Reyes');
+    await saveForm(app);
     expect(await plant.fetchRecord('staffUsers', uid)).toMatchObject({ role: 'supervisor' });
   });
 

@@ -21,7 +21,7 @@ async function renderMachineForm(cycleText = '30') {
 
 test('saves a cycle time typed with a decimal comma', async () => {
   const { plant, app } = await renderMachineForm('12,5');
-  await saveForm(app, 'New machine');
+  await saveForm(app);
   expect(await plant.fetchRecords('machines')).toMatchObject([{ ideal_cycle_sec: 12.5 }]);
 });
 
@@ -47,7 +47,7 @@ test('keeps the form when saving fails offline, and saves it on the next try', a
   await app.findByText(/Can’t reach the server/);
 
   app.device.setOnline(true);
-  await saveForm(app, 'New machine');
+  await saveForm(app);
   expect(await plant.fetchRecords('machines')).toMatchObject([{ code: 'CNC-04' }]);
 });
 
@@ -88,7 +88,7 @@ test('saves an operator’s language', async () => {
   const app = await renderSetup(plant, 'Operators');
   await app.press(/^Priya Nair, Badge/);
   await chooseOption(app, 'Language', 'Español');
-  await saveForm(app, 'Priya Nair');
+  await saveForm(app);
   expect(await plant.fetchRecords('operators')).toMatchObject([{ language: 'es' }]);
 });
 

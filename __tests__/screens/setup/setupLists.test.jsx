@@ -1,5 +1,4 @@
 import { splitIntoChunks } from '@shiftmark/domain';
-import { waitFor } from '@testing-library/react-native';
 import { RECORD_DEFAULTS } from '../../../test-utils/recordDefaults.js';
 import { renderSetup } from '../../../test-utils/setupScreens.js';
 import { createTestPlant, createWorkingPlant } from '../../../test-utils/testPlant.js';
@@ -93,6 +92,6 @@ describe('with 2,000 open job cards', () => {
     const app = await renderSetup(plant, 'Job cards');
     await app.findByText('WO-10000 · Turning');
     await app.type('Search by order, product or machine', '11999');
-    await waitFor(() => expect(app.getByText(/^WO-\d+ · Turning/)).toHaveTextContent(/11999/));
+    expect(await app.findByText('WO-11999 · Turning')).toBeOnTheScreen();
   });
 });
