@@ -1,7 +1,8 @@
 import { addDaysToDate, MINUTE_MS, toLocalDate, toTimestamp } from '@shiftmark/domain';
-import { rebuildPlantRollups } from '../functions/performance/rebuildPlantRollups.js';
 import { buildDowntime, buildEntry, buildSession } from './performanceRecords.js';
 import { renderStaffApp } from './renderApp.jsx';
+import { fetchRawReport, fetchRollupReport } from './rollupPlant.js';
+import { waitUntil } from './waitUntil.js';
 
 /** Stores one whole morning shift of a UTC working plant, with one stop and one entry. */
 export async function addMorningShift(
@@ -38,9 +39,19 @@ export async function openPerformanceTab(plant) {
   return app;
 }
 
-/** Opens the tab on a finished report, without waiting for the emulator's queue of triggers. */
+function waitForRollups(plant) {
+  const now = Date.now();
+  const toDate = toLocalDate(now, 'UTC');
+  const fromDate = addDaysToDate(toDate, -60);
+  const request = { plantRef: plant.ref, fromDate, toDate, groupBy: 'machine', now };
+  const check = async () =>
+    expect(await fetchRollupReport(request)).toEqual(await fetchRawReport(request));
+  return waitUntil(check, { intervalMs: 500 });
+}
+
+/** Opens the tab once the triggers have finished, so that its first report is the final one. */
 export async function openFinishedReport(plant) {
-  await rebuildPlantRollups({ plantRef: plant.ref, now: Date.now() });
+  await waitForRollups(plant);
   const app = await openPerformanceTab(plant);
   await app.findByText('How this is calculated');
   return app;

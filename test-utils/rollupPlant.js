@@ -41,6 +41,11 @@ export async function fetchRawReport({ plantRef, ...request }) {
   });
 }
 
+export function fetchRollupReport({ plantRef, fromDate, toDate, groupBy, filters, now }) {
+  const data = { from_date: fromDate, to_date: toDate, group_by: groupBy, filters };
+  return getPerformanceReport({ data, plantRef, now });
+}
+
 /**
  * Creates a plant outside `plants/`, where no deployed trigger runs. The caller delivers each write
  * to the rollup handler itself, and so decides the order, the repeats and the clock.
@@ -70,10 +75,6 @@ export async function createRollupPlant({ timezone = 'UTC', shifts, machineIds =
     return (now) => handleRecordWrite({ ...write, now });
   }
 
-  function fetchReport({ fromDate, toDate, groupBy, filters, now }) {
-    const data = { from_date: fromDate, to_date: toDate, group_by: groupBy, filters };
-    return getPerformanceReport({ data, plantRef, now });
-  }
-
+  const fetchReport = (request) => fetchRollupReport({ plantRef, ...request });
   return { plantRef, setRecord, writeRecord, fetchReport };
 }
