@@ -7,7 +7,13 @@ import {
 } from '@shiftmark/domain';
 import fc from 'fast-check';
 
-const ZONES = ['Europe/Berlin', 'America/St_Johns', 'Australia/Lord_Howe', 'America/Santiago'];
+const ZONES = [
+  'UTC',
+  'Europe/Berlin',
+  'America/St_Johns',
+  'Australia/Lord_Howe',
+  'America/Santiago',
+];
 
 test.each(['UTC', 'Europe/Berlin', 'America/Argentina/Buenos_Aires', 'Etc/GMT+5'])(
   'knows the zone %s',

@@ -1,30 +1,54 @@
-import { tzOffset } from '@date-fns/tz';
 import { DAY_MS, MINUTE_MS } from '../common/index.js';
 import { toUtcMidnight } from './calendarDates.js';
 
-// tzOffset reads an offset out of any text that holds one, such as "Nowhere+05".
-const ZONE_NAME_PATTERN = /^([A-Za-z_-]+(\/[A-Za-z_-]+){0,2}|Etc\/GMT[+-]\d{1,2})$/;
+// Some runtimes also accept a fixed offset such as "+01:00" as a zone, and others do not.
+const ZONE_NAME_PATTERN = /^[A-Za-z][\w+/-]*$/;
 const MAX_CACHED_OFFSETS = 10_000;
 
-// Intl calls are slow on Hermes, so the offset at each UTC midnight is read once.
+// Intl is slow on Hermes, so each zone's format is built once, and the offset at each UTC midnight
+// is read once.
+const wallClockFormats = new Map();
 const midnightOffsetCache = new Map();
+
+function getWallClockFormat(timezone) {
+  if (!wallClockFormats.has(timezone)) {
+    const format = new Intl.DateTimeFormat('en-US', {
+      timeZone: timezone,
+      hour12: false,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+    wallClockFormats.set(timezone, format);
+  }
+  return wallClockFormats.get(timezone);
+}
 
 /** Returns whether `timezone` is an IANA name that this runtime has rules for. */
 export function isKnownTimezone(timezone) {
-  return (
-    typeof timezone === 'string' &&
-    ZONE_NAME_PATTERN.test(timezone) &&
-    Number.isFinite(tzOffset(timezone, new Date(0)))
-  );
+  if (typeof timezone !== 'string' || !ZONE_NAME_PATTERN.test(timezone)) return false;
+  try {
+    getWallClockFormat(timezone);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
+/** It uses numeric fields only: @date-fns/tz reads offsets in a way that needs polyfills on Hermes. */
 function readOffsetMs(timestamp, timezone) {
-  // Given an undefined zone, Intl would answer with the device's own.
-  const offsetMin = timezone ? tzOffset(timezone, new Date(timestamp)) : NaN;
-  if (!Number.isFinite(offsetMin)) {
+  if (!isKnownTimezone(timezone) || !Number.isFinite(timestamp)) {
     throw new RangeError(`No UTC offset for timezone "${timezone}" at timestamp ${timestamp}.`);
   }
-  return Math.round(offsetMin * MINUTE_MS);
+  const minuteStartAt = Math.floor(timestamp / MINUTE_MS) * MINUTE_MS;
+  const parts = getWallClockFormat(timezone).formatToParts(minuteStartAt);
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, Number(value)]),
+  );
+  // With `hour12: false`, some runtimes write the first hour of a day as 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - minuteStartAt;
 }
 
 function getMidnightOffsetMs(dayIndex, timezone) {
