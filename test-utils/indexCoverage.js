@@ -54,7 +54,7 @@ export function findCompositeIndex(query) {
 }
 
 /** Single-field indexes serve any number of equality filters, or one ordered field alone. */
-export function isServedBySingleFields(query) {
+function isServedBySingleFields(query) {
   const { equalityFields, orderedFields } = getRequiredFields(query);
   const fields = [
     ...equalityFields.map((fieldPath) => ({ fieldPath, order: 'ASCENDING' })),

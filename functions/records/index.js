@@ -1,10 +1,9 @@
 import { defineRecordTrigger } from './defineRecordTrigger.js';
 import { handleDowntimeWrite } from './downtimeTrigger.js';
 import { handleEntryWrite } from './entryTrigger.js';
-import { onKioskEventCreated } from './kioskEventTrigger.js';
 import { handleSessionWrite } from './sessionTrigger.js';
 
 export const onSessionWritten = defineRecordTrigger('checkSessions', handleSessionWrite);
 export const onEntryWritten = defineRecordTrigger('productionEntries', handleEntryWrite);
 export const onDowntimeWritten = defineRecordTrigger('downtimeEvents', handleDowntimeWrite);
-export { onKioskEventCreated };
+export { onKioskEventCreated } from './kioskEventTrigger.js';

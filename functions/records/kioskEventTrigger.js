@@ -26,7 +26,7 @@ function applyEventOnce({ plantRef, eventId, now }) {
   const eventRef = plantRef.collection('kioskEvents').doc(eventId);
   return plantRef.firestore.runTransaction(async (transaction) => {
     const event = await fetchRecord(eventRef, transaction);
-    if (event.applied_at !== null) return;
+    if (event?.applied_at !== null) return;
     await EVENT_APPLIERS[event.type]?.(transaction, { plantRef, event });
     transaction.update(eventRef, { applied_at: now });
   });
@@ -36,7 +36,7 @@ function applyEventOnce({ plantRef, eventId, now }) {
  * Triggers arrive in any order, but a machine's events must take effect in the order in which its
  * kiosk sent them. So each invocation applies all of the machine's pending events, oldest first.
  */
-export async function handleKioskEvent({ plantRef, event, now }) {
+async function handleKioskEvent({ plantRef, event, now }) {
   const { machine_id: machineId, occurred_at: changedAt } = event;
   const pendingEvents = await fetchRecords(
     plantRef

@@ -32,28 +32,44 @@ async function sendShift(scenario) {
 const shuffleWithSeed = (seed) => (calls) =>
   sample(shuffledSubarray(calls, { minLength: calls.length }), { seed, numRuns: 1 })[0];
 
-test.each([1, 2, 3, 4])(
-  'shuffled and repeated triggers give the same state (seed %i)',
-  async (seed) => {
-    const scenario = await createRecordScenario(connectAs);
-    const { second, downtime, jobCardId } = await sendShift(scenario);
-    const shuffle = shuffleWithSeed(seed);
-    await scenario.triggers.deliverAll({ reorder: (calls) => shuffle([...calls, ...calls]) });
+const shuffleTwice = (seed) => (calls) => shuffleWithSeed(seed)([...calls, ...calls]);
 
-    expect({
-      card: await scenario.fetchCard(),
-      otherCard: await scenario.plant.fetchRecord('jobCards', jobCardId),
-      session: await scenario.fetchSession(second),
-      downtime: await scenario.fetchDowntime(downtime),
-      machine: await scenario.fetchMachine(),
-      lock: await scenario.fetchLock(),
-    }).toMatchObject({
-      card: { qty_good: 80, status: 'paused' },
-      otherCard: { qty_good: 0, status: 'paused' },
-      session: { check_out_at: getTestTime(60), close_reason: 'machine_transfer' },
-      downtime: { end_at: getTestTime(34), reason_id: scenario.plant.reasons.breakdown.id },
-      machine: { status: 'idle' },
-      lock: { open_session_id: null, open_downtime_id: null },
-    });
-  },
-);
+/**
+ * After a lock timeout the emulator answers with this error, which the SDK does not retry. Cloud
+ * Functions delivers a failed trigger again, and so does this function.
+ */
+function runWithRedelivery(call) {
+  const isLockTimeout = (error) => error.message.includes('Transaction is invalid or closed');
+  return Promise.resolve(call.run()).catch((error) =>
+    isLockTimeout(error) ? runWithRedelivery(call) : Promise.reject(error),
+  );
+}
+
+const runConcurrently = (calls) => [{ run: () => Promise.all(calls.map(runWithRedelivery)) }];
+
+test.each([
+  ['shuffled and repeated with seed 1', shuffleTwice(1)],
+  ['shuffled and repeated with seed 2', shuffleTwice(2)],
+  ['shuffled and repeated with seed 3', shuffleTwice(3)],
+  ['run concurrently', runConcurrently],
+])('triggers that are %s give the same state', async (_, reorder) => {
+  const scenario = await createRecordScenario(connectAs);
+  const { second, downtime, jobCardId } = await sendShift(scenario);
+  await scenario.triggers.deliverAll({ reorder });
+
+  expect({
+    card: await scenario.fetchCard(),
+    otherCard: await scenario.plant.fetchRecord('jobCards', jobCardId),
+    session: await scenario.fetchSession(second),
+    downtime: await scenario.fetchDowntime(downtime),
+    machine: await scenario.fetchMachine(),
+    lock: await scenario.fetchLock(),
+  }).toMatchObject({
+    card: { qty_good: 80, status: 'paused' },
+    otherCard: { qty_good: 0, status: 'paused' },
+    session: { check_out_at: getTestTime(60), close_reason: 'machine_transfer' },
+    downtime: { end_at: getTestTime(34), reason_id: scenario.plant.reasons.breakdown.id },
+    machine: { status: 'idle' },
+    lock: { open_session_id: null, open_downtime_id: null },
+  });
+});

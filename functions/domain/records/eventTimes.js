@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '../common/index.js';
 
 // firestore.rules holds the same two bounds in `isStorableTime`.
 export const EARLIEST_EVENT_TIME = Date.UTC(2025, 0, 1);
-export const MAX_STORABLE_LEAD_MS = DAY_MS;
+const MAX_STORABLE_LEAD_MS = DAY_MS;
 
 const MAX_PLAUSIBLE_LEAD_MS = 15 * MINUTE_MS;
 const MAX_PLAUSIBLE_AGE_MS = 45 * DAY_MS;

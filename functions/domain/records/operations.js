@@ -19,7 +19,6 @@ export const OPERATION_TYPES = {
 };
 
 export const KIOSK_CLOSE_REASONS = ['operator', 'handover', 'inactivity_timeout'];
-export const SUPERVISOR_CALL_CAUSES = ['not_recognised', 'assistance'];
 
 function buildOperation(type, { id, now }, payload) {
   return { client_id: id, type, occurred_at: Math.round(now), payload };
@@ -112,6 +111,7 @@ export function buildJobCardOperation({ type, session, jobCardId, ...event }) {
   return buildOperation(type, event, { ...getSessionFields(session), job_card_id: jobCardId });
 }
 
+/** `cause` is 'not_recognised' or 'assistance'. */
 export function buildSupervisorCallOperation({ session, cause, ...event }) {
   return buildOperation(OPERATION_TYPES.supervisorRequested, event, {
     ...getSessionFields(session),

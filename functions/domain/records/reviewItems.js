@@ -19,7 +19,7 @@ export const REVIEW_CAUSES = [
 ];
 
 // Rules cannot bound a nested map, so a review item holds its operation as JSON text.
-export const MAX_OPERATION_JSON_LENGTH = 4000;
+const MAX_OPERATION_JSON_LENGTH = 4000;
 
 function planReviewItemWrites(id, cause, text, context) {
   const { documents, ownerUid, machineId, receivedAt, now } = context;
