@@ -19,6 +19,8 @@ function createAnchors(gridSize, anchorsPerCell) {
 
 const ANCHORS = [...createAnchors(16, 2), ...createAnchors(8, 6)];
 
+const computeDistance = (first, second) => Math.hypot(first.x - second.x, first.y - second.y);
+
 /** `values` are a box (x, y, width, height), then x and y of: eyes, nose, mouth and ears. */
 function decodeDetection(values, anchor, scale) {
   const [center, size, leftEye, rightEye, nose, , leftEar, rightEar] = Array.from(
@@ -33,7 +35,7 @@ function decodeDetection(values, anchor, scale) {
     y: (anchor.y + center.y) * scale,
     side: size.x * scale,
     angle,
-    yaw: noseOffset / size.x,
+    yaw: noseOffset / computeDistance(leftEye, rightEye),
   };
 }
 
@@ -47,8 +49,6 @@ function decodeDetections(regressions, logits, scale) {
   }
   return detections;
 }
-
-const computeDistance = (first, second) => Math.hypot(first.x - second.x, first.y - second.y);
 
 /** Several anchors report each face. Their score-weighted mean is steadier than any one of them. */
 function mergeDetections(detections) {
@@ -65,7 +65,7 @@ function mergeDetections(detections) {
 
 /**
  * Returns the face nearest the centre as a square `{ center, side, angle }` with its `yaw`, or
- * null. `yaw` is the nose's sideways offset from midway between the ears, in face widths.
+ * null. `yaw` is the nose's sideways offset from midway between the ears, in eye distances.
  */
 export async function detectCentralFace(model, image) {
   const [regressions, logits] = await model.run(resizeToTensor(image, INPUT_SIZE));

@@ -1,10 +1,11 @@
 import { ALIGNED_FACE_SIZE } from './faceEmbedder.js';
 import { CHANNEL_COUNT } from './imageSampling.js';
 
+// The limits are loose on purpose: the embedder still matches most frames that are near them.
 const MIN_FACE_FRACTION = 0.27;
 const MIN_BRIGHTNESS = 0.12;
-const MIN_SHARPNESS = 0.25;
-const MAX_YAW = 0.5;
+const MIN_SHARPNESS = 0.2;
+const MAX_YAW = 2;
 
 /** The part of an aligned face from the brows to the mouth, which holds no background. */
 const FACE_REGION = { top: 40, bottom: 100, left: 30, right: 82 };

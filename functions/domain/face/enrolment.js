@@ -1,6 +1,6 @@
 import { array, boolean, object, string } from 'yup';
 import { createMessage, documentId, INVALID_MESSAGE } from '../common/index.js';
-import { computeSimilarity, FACE_MODEL_ID } from './embeddings.js';
+import { computeSimilarity, EMBEDDING_LENGTH, FACE_MODEL_ID } from './embeddings.js';
 import { findNearestTemplate } from './matching.js';
 
 export const ENROLMENT_CAPTURE_COUNT = 3;
@@ -10,8 +10,10 @@ export const ENROLMENT_CAPTURE_COUNT = 3;
 const SAME_PERSON_THRESHOLD = 0.5;
 const DUPLICATE_THRESHOLD = 0.7;
 
-/** 192 bytes in base64, not all of them zero. */
-const ENCODED_EMBEDDING_PATTERN = /^(?!A+$)[A-Za-z0-9+/]{256}$/;
+/** One byte for each component, in base64, and not all of them zero. */
+const ENCODED_EMBEDDING_PATTERN = new RegExp(
+  `^(?!A+$)[A-Za-z0-9+/]{${(EMBEDDING_LENGTH / 3) * 4}}$`,
+);
 
 const CONSENT_MESSAGE = createMessage('face:errors.consentRequired');
 
