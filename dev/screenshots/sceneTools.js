@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { setLanguage } from '../../redux/slices/preferencesSlice.js';
+import { setAppearance, setLanguage } from '../../redux/slices/preferencesSlice.js';
 
 export const WINDOW_SIZES = {
   tablet: { width: 1280, height: 800 },
@@ -14,7 +14,13 @@ const STAFF_SIZE_NAMES = ['phone', 'smallPhone'];
 const LAYOUT_DELAY_MS = 350;
 
 const dispatchInPage = (page, action) =>
-  page.evaluate((value) => globalThis.shiftmark.store.dispatch(value), action);
+  page.evaluate((value) => globalThis.shiftmark?.store.dispatch(value), action);
+
+/** react-native-web can miss a media change during a resize, so the preference is set as well. */
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await dispatchInPage(page, setAppearance(colorScheme));
+}
 
 /** Returns what a scene needs to open the app and photograph it, and `closePages` for afterwards. */
 export function createSceneTools({ browser, metroUrl, outputDirectory }) {
@@ -35,8 +41,8 @@ export function createSceneTools({ browser, metroUrl, outputDirectory }) {
     page.setDefaultTimeout(30_000);
     page.on('pageerror', (error) => console.warn(`  page error: ${error.stack?.slice(0, 600)}`));
     page.on('console', (message) => {
-      const isNetworkNoise = /Failed to load resource|@firebase|WebSocket/.test(message.text());
-      if (message.type() === 'error' && !isNetworkNoise)
+      const isLibraryLog = /Failed to load resource|@firebase|WebSocket|^(INFO|WARNING):/.test(message.text());
+      if (message.type() === 'error' && !isLibraryLog)
         console.warn(`  console: ${message.text().slice(0, 300)}`);
     });
     if (account)
@@ -57,7 +63,7 @@ export function createSceneTools({ browser, metroUrl, outputDirectory }) {
     for (const size of sizes) {
       await page.setViewportSize(WINDOW_SIZES[size]);
       for (const colorScheme of schemes) {
-        await page.emulateMedia({ colorScheme });
+        await setColorScheme(page, colorScheme);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         const fileName = [name, language, size, colorScheme].filter(Boolean).join('-');
         await page.screenshot({ path: join(outputDirectory, `${fileName}.png`) });
@@ -65,7 +71,7 @@ export function createSceneTools({ browser, metroUrl, outputDirectory }) {
     }
     if (language) await dispatchInPage(page, setLanguage(null));
     await page.setViewportSize(originalSize);
-    await page.emulateMedia({ colorScheme: 'light' });
+    await setColorScheme(page, 'light');
   }
 
   async function closePages({ failedSceneName }) {
