@@ -1,12 +1,18 @@
-import { issueSignalKey } from '../functions/signals/signalKeys.js';
+import { randomUUID } from 'node:crypto';
+import { hashSignalKey } from '../functions/signals/signalKeys.js';
 
 export function getPostSignalUrl() {
   const host = process.env.FUNCTIONS_EMULATOR_HOST;
   return `http://${host}/${process.env.GCLOUD_PROJECT}/us-central1/postSignal`;
 }
 
-export function issueTestKey(plant, machineId) {
-  return issueSignalKey({ plantRef: plant.ref, machineId, now: Date.now() });
+/** Gives a machine a key, as `createSignalKey` leaves it, and returns the key. */
+export async function issueTestKey(plant, machineId) {
+  const key = `smk_${randomUUID()}`;
+  const owner = { plant_id: plant.id, machine_id: machineId, created_at: Date.now() };
+  await plant.ref.firestore.doc(`signalKeys/${hashSignalKey(key)}`).set(owner);
+  await plant.updateRecord('machines', machineId, { has_signal_key: true });
+  return key;
 }
 
 /** Posts `body` to the emulated `postSignal`, as JSON unless it is a string. */

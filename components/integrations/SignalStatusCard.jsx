@@ -15,6 +15,8 @@ const CONNECTION_LOOKS = {
   silent: { icon: 'cloud-offline-outline', tone: 'idle' },
 };
 
+const STATUS_BY_SIGNAL_STATE = { run: 'running', idle: 'idle', down: 'down' };
+
 function getConnection(signal, now) {
   if (!signal) return 'waiting';
   return now - signal.ts < SIGNAL_TIMEOUT_MS ? 'receiving' : 'silent';
@@ -42,7 +44,7 @@ export function SignalStatusCard({ signal }) {
         <View style={[styles.row, styles.figures]}>
           <StatFigure
             label={t('lastState')}
-            value={t(`states.${signal.state}`)}
+            value={t(`common:machineStatus.${STATUS_BY_SIGNAL_STATE[signal.state]}`)}
             style={styles.fill}
           />
           <StatFigure

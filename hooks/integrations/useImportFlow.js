@@ -53,13 +53,15 @@ export function useImportFlow(kind) {
     }
   }
 
-  function shareTemplate() {
+  async function shareTemplate() {
     const header = IMPORT_FIELDS[kind].map(({ name }) => t(`fields.${name}`));
     // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
     const text = `${Papa.BYTE_ORDER_MARK}${Papa.unparse([header])}\r\n`;
-    files
-      .shareFile({ name: `${kind}-template.csv`, mimeType: 'text/csv', text })
-      .catch(setFileError);
+    try {
+      await files.shareFile({ name: `${kind}-template.csv`, mimeType: 'text/csv', text });
+    } catch (error) {
+      setFileError(error);
+    }
   }
 
   return {

@@ -8,7 +8,7 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\ufeff]/g;
 
 /** Returns a cell as one line of trimmed text. A date cell becomes `YYYY-MM-DD`. */
 export function getCellText(cell) {
-  if (cell === null || cell === undefined) return '';
+  if (cell === '' || cell === null || cell === undefined) return '';
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#VALUE!';
   return stripVTControlCharacters(String(cell))
     .normalize('NFC')
