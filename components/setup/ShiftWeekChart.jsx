@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText.jsx';
 import { Card } from '../common/Card.jsx';
 
 const AXIS_HOURS = ['00', '06', '12', '18', '24'];
-const SHIFT_TONES = ['idle', 'planned', 'brand', 'running', 'neutral'];
+const SHIFT_TONES = ['idle', 'brand', 'neutral', 'running', 'planned'];
 
 const toPercentOfDay = (minutes) => `${(minutes / DAY_MINUTES) * 100}%`;
 
@@ -47,7 +47,14 @@ export function ShiftWeekChart({ shifts }) {
       ))}
       <View style={styles.axis}>
         {AXIS_HOURS.map((hour) => (
-          <AppText key={hour} variant="small" color="textMuted" tabular>
+          <AppText
+            key={hour}
+            variant="small"
+            color="textMuted"
+            centered
+            tabular
+            style={styles.hour}
+          >
             {hour}
           </AppText>
         ))}
@@ -67,6 +74,7 @@ export function ShiftWeekChart({ shifts }) {
 }
 
 const WEEKDAY_WIDTH = 52;
+const HOUR_WIDTH = 24;
 
 const createStyles = ({ colors, space }) => ({
   card: { gap: space.xs },
@@ -74,7 +82,13 @@ const createStyles = ({ colors, space }) => ({
   weekday: { width: WEEKDAY_WIDTH },
   track: { flex: 1, height: 12, borderRadius: 4, backgroundColor: colors.fill, overflow: 'hidden' },
   span: { position: 'absolute', top: 0, bottom: 0, borderEndWidth: 1, borderColor: colors.card },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', marginStart: WEEKDAY_WIDTH },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginStart: WEEKDAY_WIDTH - HOUR_WIDTH / 2,
+    marginEnd: -HOUR_WIDTH / 2,
+  },
+  hour: { width: HOUR_WIDTH },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, marginTop: space.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2, maxWidth: '100%' },
   swatch: { width: 10, height: 10, borderRadius: 3 },

@@ -1,13 +1,21 @@
 import { ADMIN_ROLES, buildReasonRecord, reasonSchema } from '@shiftmark/domain';
 import { array, object } from 'yup';
 import { defineCallable } from '../lib/defineCallable.js';
+import { createRefusal } from '../lib/refusals.js';
 import { getUniqueKeyRef, writeNewRecord } from './recordWrites.js';
 import { defineRecordCallable, saveRecord } from './saveRecord.js';
 
 const MAX_REASONS_PER_CALL = 50;
 
 export const saveReason = defineRecordCallable(reasonSchema, (request) =>
-  saveRecord(request, 'reasons', { buildRecord: () => buildReasonRecord(request.fields) }),
+  saveRecord(request, 'reasons', {
+    buildRecord: () => buildReasonRecord(request.fields),
+    buildChanges(reason) {
+      // Stored entries and downtime events rely on the kind of their reason.
+      if (reason.kind === request.fields.kind) return request.fields;
+      throw createRefusal('invalid-argument', { key: 'common:validation.invalid', field: 'kind' });
+    },
+  }),
 );
 
 /** Creates those of `reasons` that the plant does not have yet, and returns how many. */

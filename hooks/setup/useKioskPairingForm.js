@@ -1,6 +1,7 @@
-import { pairingRequestSchema } from '@shiftmark/domain';
+import { PAIRING_CODE_LIFETIME_MS, pairingRequestSchema } from '@shiftmark/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../common/useServices.js';
 import { useSubmitForm } from '../common/useSubmitForm.js';
 import { useCallable } from '../staff/useCallable.js';
 import { usePairThisDevice } from '../staff/usePairThisDevice.js';
@@ -13,6 +14,7 @@ import { useKiosks } from './useKiosks.js';
  */
 export function useKioskPairingForm() {
   const { t } = useTranslation('setup');
+  const { clock } = useServices();
   const { kiosks } = useKiosks();
   const machineOptions = useAssignmentOptions().machines;
   const { mutateAsync: createPairingCode } = useCallable('createPairingCode');
@@ -29,8 +31,10 @@ export function useKioskPairingForm() {
     initialValues,
     schema: pairingRequestSchema,
     async submit(values) {
-      const result = await createPairingCode(values);
-      setIssued({ ...result, previousKioskId: findKiosk(values.machine_id)?.id });
+      // The countdown runs on the device clock, which may differ from the server's.
+      const expiresAt = clock.now() + PAIRING_CODE_LIFETIME_MS;
+      const { code } = await createPairingCode(values);
+      setIssued({ code, expiresAt, previousKioskId: findKiosk(values.machine_id)?.id });
     },
   });
 

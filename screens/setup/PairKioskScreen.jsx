@@ -70,7 +70,7 @@ function IssuedCode({ pairing: { form, issuedCode } }) {
     <>
       <PairingCodeCard
         code={issuedCode.code}
-        expiresAt={issuedCode.expires_at}
+        expiresAt={issuedCode.expiresAt}
         renewAction={renewAction}
       />
       <FormErrorNotice />

@@ -27,15 +27,13 @@ function ReasonForm({ reason }) {
     <SetupForm
       form={form}
       title={reason?.label ?? t('reasons.new')}
+      subtitle={reason && t(`reasons.kinds.${reason.kind}`)}
       isArchived={reason?.active === false}
     >
       <FieldCard>
-        <FormSelectField
-          name="kind"
-          label={t('fields.reasonKind')}
-          options={kindOptions}
-          disabled={Boolean(reason)}
-        />
+        {!reason && (
+          <FormSelectField name="kind" label={t('fields.reasonKind')} options={kindOptions} />
+        )}
         <FormTextField name="label" label={t('fields.name')} hint={t('reasons.labelHint')} />
         {isDowntime && <ReasonIconField name="icon" label={t('fields.icon')} />}
       </FieldCard>

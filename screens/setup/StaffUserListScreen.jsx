@@ -27,14 +27,8 @@ export function StaffUserListScreen({ navigation }) {
           ? t('staffUsers.you', { name: staffUser.display_name })
           : staffUser.display_name
       }
-      subtitle={staffUser.email}
-      trailing={
-        staffUser.active ? (
-          <TonePill tone="brand" label={getRoleName(staffUser)} />
-        ) : (
-          <TonePill label={t('staffUsers.deactivated')} />
-        )
-      }
+      subtitle={`${getRoleName(staffUser)}\n${staffUser.email}`}
+      trailing={staffUser.active ? undefined : <TonePill label={t('staffUsers.deactivated')} />}
       onPress={() => navigation.navigate(SETUP_ROUTES.staffUserForm, { id: staffUser.id })}
     />
   );

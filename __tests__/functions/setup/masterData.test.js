@@ -3,6 +3,7 @@ import {
   saveMachine,
   saveOperator,
   savePlantSettings,
+  saveReason,
   setRecordArchived,
 } from '../../../functions/setup/index.js';
 import { RECORD_DEFAULTS } from '../../../test-utils/recordDefaults.js';
@@ -77,6 +78,12 @@ test('archiving a reason makes it inactive', async () => {
   const { id } = await plant.addRecord('reasons');
   await archive(call, 'reasons', id);
   expect(await plant.fetchRecord('reasons', id)).toMatchObject({ active: false });
+});
+
+test('refuses to change the kind of a reason', async () => {
+  const { plant, call } = await createAdministeredPlant();
+  const reason = await plant.addRecord('reasons');
+  await expectRefusal(call(saveReason, { ...reason, kind: 'scrap' }), { field: 'kind' });
 });
 
 test('addReasons skips existing and repeated reasons', async () => {

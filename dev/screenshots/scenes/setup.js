@@ -91,7 +91,11 @@ async function createFilledPlant() {
       display_name: 'Sam Reyes',
       email: 'sam.reyes@northfield.example',
     }),
-    createStaffAccount(plant, 'manager', { display_name: LONG_NAME, active: false }),
+    createStaffAccount(plant, 'manager', {
+      display_name: LONG_NAME,
+      email: 'maximiliana@northfield.example',
+      active: false,
+    }),
   ]);
   return plant;
 }
@@ -172,6 +176,21 @@ export const scenes = {
     await capture(page, 'pairing-expired', LIGHT_PHONE);
   },
 
+  async archiveAndLoading({ openApp, capture }) {
+    const page = await openSetup(openApp, await createFilledPlant());
+    await openList(page, 'Machines');
+    await clickControl(page, 'Archived', 'tab');
+    await clickControl(page, /^SAW-01/);
+    await waitForText(page, 'Restore machine');
+    await capture(page, 'form-archived', { sizes: ['phone', 'tablet'], schemes: ['light'] });
+    await clickControl(page, 'Back');
+    await clickControl(page, 'Back');
+    // A request that is never answered holds the list in its loading state.
+    await page.route(/Listen\/channel/, () => {});
+    await openList(page, 'Work orders');
+    await capture(page, 'loading-list', LIGHT_PHONE);
+  },
+
   async offline({ openApp, capture }) {
     const page = await openSetup(openApp, await createTestPlant());
     await clickControl(page, 'Add first machine');
@@ -186,7 +205,6 @@ export const scenes = {
     await capture(page, 'unsaved-changes', LIGHT_PHONE);
     await clickControl(page, 'Discard');
     await clickControl(page, /^Work orders/);
-    await capture(page, 'loading-list', LIGHT_PHONE);
     await waitForText(page, 'No connection');
     await capture(page, 'offline-list', LIGHT_PHONE);
   },
