@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { DowntimeSheetHost } from '../components/kiosk/downtime/DowntimeSheetHost.jsx';
@@ -24,42 +24,56 @@ const Stack = createNativeStackNavigator();
 // The header stays where it is from screen to screen, so screens replace each other without motion.
 const SCREEN_OPTIONS = { headerShown: false, animation: 'none', gestureEnabled: false };
 
-/** The screens that anyone can reach. A new `navigationKey` returns the stack to Idle. */
-function LockedStack() {
-  const { timeoutCount } = useKioskLock();
+const WORK_SCREENS = {
+  [KIOSK_ROUTES.jobCards]: JobCardsScreen,
+  [KIOSK_ROUTES.productionEntry]: ProductionEntryScreen,
+  [KIOSK_ROUTES.checkOut]: CheckOutScreen,
+};
+
+/** A stack whose screens are replaced opens the first new one, so `resumeRoute` comes first. */
+function renderWorkScreens(resumeRoute, rememberRoute) {
+  const names = new Set([resumeRoute.name, ...Object.keys(WORK_SCREENS)]);
+  return [...names].map((name) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={WORK_SCREENS[name]}
+      initialParams={name === resumeRoute.name ? resumeRoute.params : undefined}
+      listeners={({ route }) => ({ focus: () => rememberRoute(route) })}
+    />
+  ));
+}
+
+/** A new `navigationKey` removes the check-in screens, which returns the stack to Idle. */
+function renderLockedScreens(timeoutCount) {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <>
       <Stack.Screen name={KIOSK_ROUTES.idle} component={IdleScreen} />
       <Stack.Group navigationKey={String(timeoutCount)}>
         <Stack.Screen name={KIOSK_ROUTES.faceCheckIn} component={FaceCheckInScreen} />
         <Stack.Screen name={KIOSK_ROUTES.supervisorCheckIn} component={SupervisorCheckInScreen} />
       </Stack.Group>
-    </Stack.Navigator>
+    </>
   );
 }
 
-/** The screens of a verified operator, in that operator's language. */
-function WorkStack() {
-  const { getResumeRoute, rememberRoute } = useKioskLock();
-  const [initialRoute] = useState(getResumeRoute);
-  useLanguageOverride(useSelector(selectSessionOperator)?.language ?? null);
+function KioskStack() {
+  const { isUnlocked, timeoutCount, getResumeRoute, rememberRoute } = useKioskLock();
+  const resumeRoute = useMemo(() => isUnlocked && getResumeRoute(), [isUnlocked, getResumeRoute]);
+  const operatorLanguage = useSelector(selectSessionOperator)?.language ?? null;
+  useLanguageOverride(isUnlocked ? operatorLanguage : null);
 
   return (
-    <DowntimeSheetHost>
-      <Stack.Navigator
-        initialRouteName={initialRoute.name}
-        screenOptions={SCREEN_OPTIONS}
-        screenListeners={({ route }) => ({ focus: () => rememberRoute(route) })}
-      >
-        <Stack.Screen name={KIOSK_ROUTES.jobCards} component={JobCardsScreen} />
-        <Stack.Screen
-          name={KIOSK_ROUTES.productionEntry}
-          component={ProductionEntryScreen}
-          initialParams={initialRoute.params}
-        />
-        <Stack.Screen name={KIOSK_ROUTES.checkOut} component={CheckOutScreen} />
-      </Stack.Navigator>
-    </DowntimeSheetHost>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      layout={({ children }) =>
+        isUnlocked ? <DowntimeSheetHost>{children}</DowntimeSheetHost> : children
+      }
+    >
+      {isUnlocked
+        ? renderWorkScreens(resumeRoute, rememberRoute)
+        : renderLockedScreens(timeoutCount)}
+    </Stack.Navigator>
   );
 }
 
@@ -69,7 +83,7 @@ function KioskScreens() {
   if (condition) {
     return <KioskConditionScreen condition={condition} onContinue={dismissCondition} />;
   }
-  return isUnlocked ? <WorkStack /> : <LockedStack />;
+  return <KioskStack />;
 }
 
 export function KioskNavigator() {

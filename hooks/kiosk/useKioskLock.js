@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import { createContext, useCallback, useContext, useMemo, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { getWorkRoute } from '../../navigation/routes/kioskRoutes.js';
 import { selectActiveJobCard, selectOpenSession } from '../../redux/kiosk/index.js';
@@ -29,6 +29,10 @@ export function useKioskLockState() {
     setTimeoutCount((count) => count + 1);
   });
   useRemoteCheckOutToast(verifiedSessionId);
+  const getResumeRoute = useCallback(
+    () => lastRouteRef.current ?? getWorkRoute(selectActiveJobCard(store.getState())),
+    [store],
+  );
 
   return useMemo(
     () => ({
@@ -48,9 +52,8 @@ export function useKioskLockState() {
       rememberRoute({ name, params }) {
         lastRouteRef.current = { name, params };
       },
-      getResumeRoute: () =>
-        lastRouteRef.current ?? getWorkRoute(selectActiveJobCard(store.getState())),
+      getResumeRoute,
     }),
-    [store, openSessionId, verifiedSessionId, timeoutCount, dismissedNoticeIds, recordActivity],
+    [store, openSessionId, verifiedSessionId, timeoutCount, dismissedNoticeIds, recordActivity, getResumeRoute],
   );
 }
