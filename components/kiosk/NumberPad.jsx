@@ -56,11 +56,12 @@ export function NumberPad({ onDigit, onClear, onDelete, disabled = false, style 
   );
 }
 
-const createStyles = ({ colors, radii, space, isCompact }) => ({
+const createStyles = ({ colors, radii, sizes, space, isCompact }) => ({
   pad: { flexGrow: 1, gap: space.sm },
   row: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
   key: {
     flex: 1,
+    minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.fill,

@@ -54,6 +54,14 @@ export function useKioskLockState() {
       },
       getResumeRoute,
     }),
-    [store, openSessionId, verifiedSessionId, timeoutCount, dismissedNoticeIds, recordActivity, getResumeRoute],
+    [
+      store,
+      openSessionId,
+      verifiedSessionId,
+      timeoutCount,
+      dismissedNoticeIds,
+      recordActivity,
+      getResumeRoute,
+    ],
   );
 }

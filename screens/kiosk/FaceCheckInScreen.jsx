@@ -51,5 +51,5 @@ const createStyles = ({ colors, sizes, isCompact }) => ({
   viewfinder: { flex: 1 },
   panel: { gap: sizes.gap, padding: isCompact ? 20 : 40 },
   sidePanel: { width: '42%' },
-  lowerPanel: { height: '56%' },
+  lowerPanel: { minHeight: '40%', maxHeight: '65%' },
 });

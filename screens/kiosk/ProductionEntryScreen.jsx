@@ -51,7 +51,7 @@ export function ProductionEntryScreen() {
           form={form}
           blockedReason={entry.blockedReason}
           onSubmit={submission.submitDraft}
-          style={isPortrait ? styles.lowerPad : styles.sidePad}
+          style={!isPortrait && styles.sidePad}
         />
       </ScrollView>
       <WorkActionBar actions={actions} />
@@ -74,6 +74,5 @@ const createStyles = ({ sizes, space, isCompact }) => ({
   landscapeForm: { flexDirection: 'row', width: '100%' },
   fields: { flexGrow: 1, gap: isCompact ? space.sm : space.md },
   sideFields: { flex: 1 },
-  lowerPad: { flexGrow: 1 },
   sidePad: { width: '31%' },
 });

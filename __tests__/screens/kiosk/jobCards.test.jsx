@@ -67,6 +67,21 @@ test('a search finds a card outside the filters by its product', async () => {
   await expectListedOperations(app, ['Boring']);
 });
 
+test('with 2,000 open cards, only the rows in view are mounted', async () => {
+  const plant = await createEnrolledPlant();
+  const { id, ...cardFields } = plant.jobCard;
+  const batch = plant.ref.firestore.batch();
+  for (let seq = 1; seq < 2000; seq += 1) {
+    batch.set(plant.ref.collection('jobCards').doc(), { ...cardFields, seq });
+  }
+  await batch.commit();
+
+  const app = await renderCheckedInKiosk(plant);
+
+  await app.findByText('Machine · 2,000');
+  expect((await app.findAllByLabelText(/^Turning, /)).length).toBeLessThan(200);
+});
+
 test('opening another card pauses the first', async () => {
   const { plant, app } = await renderThreeCards();
   await openJobCard(app);

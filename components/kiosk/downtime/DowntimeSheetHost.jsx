@@ -10,7 +10,7 @@ export function DowntimeSheetHost({ children }) {
   const sheet = useDowntimeSheetState();
   return (
     <DowntimeSheetContext value={sheet}>
-      <View aria-hidden={sheet.isOpen} style={styles.fill}>
+      <View collapsable={false} aria-hidden={sheet.isOpen} style={styles.fill}>
         {children}
       </View>
       {sheet.isOpen && <DowntimeSheet />}

@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { selectActiveReasons } from '../../../redux/kiosk/index.js';
@@ -32,14 +32,16 @@ function ReasonTile({ reason, isSelected, isLarge, onPress }) {
         color={color}
         size={sizes.icon * (isLarge ? 2 : 1.3)}
       />
-      <AppText variant={isLarge ? 'heading' : 'label'} color={color} centered numberOfLines={3}>
-        {reason.label}
-      </AppText>
-      {reason.planned && (
-        <AppText variant="small" color="textSecondary" centered>
-          {t('downtime.planned')}
+      <View style={isLarge && styles.largeLabel}>
+        <AppText variant={isLarge ? 'heading' : 'label'} color={color} centered numberOfLines={3}>
+          {reason.label}
         </AppText>
-      )}
+        {reason.planned && (
+          <AppText variant="small" color="textSecondary" centered>
+            {t('downtime.planned')}
+          </AppText>
+        )}
+      </View>
     </TouchSurface>
   );
 }
@@ -81,7 +83,7 @@ export function ReasonTiles({ selectedReasonId, onChoose }) {
   );
 }
 
-const createStyles = ({ colors, tones, radii, sizes, space }) => ({
+const createStyles = ({ colors, tones, radii, sizes, space, text }) => ({
   scroller: { flex: 1 },
   grid: { flexGrow: 1, gap: sizes.gap },
   row: { flexGrow: 1, minHeight: sizes.control * 2 },
@@ -91,10 +93,13 @@ const createStyles = ({ colors, tones, radii, sizes, space }) => ({
     justifyContent: 'center',
     gap: space.xs,
     padding: space.sm,
+    paddingTop: space.lg,
     backgroundColor: colors.fill,
     borderColor: colors.fill,
     borderRadius: radii.card,
     borderWidth: 2,
   },
+  // Two lines high, so that the icons of a row align whatever their labels are.
+  largeLabel: { minHeight: text.heading.lineHeight * 2 },
   selected: { backgroundColor: tones.down.tint, borderColor: tones.down.text },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
-import { useThemedStyles } from '../../../hooks/common/useTheme.js';
+import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { useEntryUndo } from '../../../hooks/kiosk/useEntryUndo.js';
 import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
 import { selectLastEntry } from '../../../redux/kiosk/index.js';
@@ -31,6 +31,7 @@ export function LastEntry({ canRepeat, onRepeat }) {
   const { formatTime } = useFormatters();
   const { describeQuantities } = useRecordTexts();
   const styles = useThemedStyles(createStyles);
+  const { isCompact } = useTheme();
   const entry = useSelector(selectLastEntry);
 
   if (!entry) {
@@ -60,6 +61,7 @@ export function LastEntry({ canRepeat, onRepeat }) {
       <View style={styles.buttons}>
         {entry.good > 0 && (
           <AppButton
+            large={!isCompact}
             variant="tinted"
             icon="repeat-outline"
             label={t('entry.repeat', { quantity: entry.good })}
@@ -83,7 +85,6 @@ const createStyles = ({ space, isCompact }) => ({
     flexDirection: 'row',
     justifyContent: 'flex-end',
     gap: space.sm,
-    maxHeight: 132,
   },
   repeatButton: { flex: 1 },
   undoButton: { width: '38%' },

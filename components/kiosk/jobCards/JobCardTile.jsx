@@ -79,6 +79,8 @@ export function JobCardTile({ jobCard, today, otherMachineCode, onPress }) {
 const createStyles = ({ colors, radii, sizes, space, shadow, isCompact }) => ({
   tile: {
     flexGrow: 1,
+    // Two rows leave the top of a third in view, which shows that the list scrolls.
+    minHeight: isCompact ? 176 : 244,
     justifyContent: 'space-between',
     gap: sizes.gap,
     padding: isCompact ? space.md : space.xl,
