@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme.js';
 import { AppButton } from '../../common/AppButton.jsx';
+import { DirectionalView } from '../../common/DirectionalView.jsx';
 import { NoticeBanner } from '../../common/NoticeBanner.jsx';
 import { SearchField } from '../../common/SearchField.jsx';
 import { ShiftSummaryCard } from './ShiftSummaryCard.jsx';
@@ -11,7 +12,7 @@ import { SupervisorCalls } from './SupervisorCalls.jsx';
 export function LiveBoardHeader({ board, layout, style }) {
   const { t } = useTranslation('floor');
   return (
-    <View style={[styles.header, style]}>
+    <DirectionalView style={[styles.header, style]}>
       <View style={styles.fullRow}>
         <ShiftSummaryCard board={board} isWide={layout.isTablet} />
       </View>
@@ -41,7 +42,7 @@ export function LiveBoardHeader({ board, layout, style }) {
           />
         </View>
       )}
-    </View>
+    </DirectionalView>
   );
 }
 
@@ -49,7 +50,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   fullRow: { width: '100%' },
   flexibleItem: { flexBasis: 320, flexGrow: 1, flexShrink: 1 },
-  tools: { flexDirection: 'row', gap: SPACE.md },
+  tools: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   search: { flex: 1 },
   jobCardsButton: { maxWidth: '60%' },
 });

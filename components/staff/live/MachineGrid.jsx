@@ -1,34 +1,45 @@
 import { FlashList } from '@shopify/flash-list';
+import { splitIntoChunks } from '@shiftmark/domain';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme.js';
+import { useLocale } from '../../../hooks/common/useLocale.js';
+import { DirectionalView } from '../../common/DirectionalView.jsx';
 import { EmptyState } from '../../common/EmptyState.jsx';
 import { LiveBoardHeader } from './LiveBoardHeader.jsx';
 import { MachineTile } from './MachineTile.jsx';
 
 const CELL_PADDING = SPACE.md / 2;
-const getTileKey = (tile) => tile.machineId;
+const getCellKey = (tile, index) => tile?.machineId ?? `gap ${index}`;
+
+/** FlashList fills rows from the left, so each row is reversed, and nulls pad a short last row. */
+function mirrorRows(tiles, columnCount) {
+  return splitIntoChunks(tiles, columnCount).flatMap((row) =>
+    Array.from({ length: columnCount }, (_, index) => row[columnCount - 1 - index] ?? null),
+  );
+}
 
 export function MachineGrid({ board, layout }) {
   const { t } = useTranslation('floor');
+  const { isRtl } = useLocale();
   const { openMachine } = board;
   const { hasLargeTiles } = layout;
   const renderTile = useCallback(
     ({ item }) => (
-      <View style={styles.cell}>
-        <MachineTile {...item} isLarge={hasLargeTiles} onOpen={openMachine} />
-      </View>
+      <DirectionalView style={styles.cell}>
+        {item && <MachineTile {...item} isLarge={hasLargeTiles} onOpen={openMachine} />}
+      </DirectionalView>
     ),
     [hasLargeTiles, openMachine],
   );
 
   return (
-    <View style={styles.grid}>
+    <DirectionalView direction="ltr" style={styles.grid}>
       <FlashList
-        data={board.tiles}
+        data={isRtl ? mirrorRows(board.tiles, layout.columnCount) : board.tiles}
         numColumns={layout.columnCount}
-        keyExtractor={getTileKey}
+        keyExtractor={getCellKey}
         renderItem={renderTile}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -46,7 +57,7 @@ export function MachineGrid({ board, layout }) {
           />
         }
       />
-    </View>
+    </DirectionalView>
   );
 }
 

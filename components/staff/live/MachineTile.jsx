@@ -41,12 +41,10 @@ export const MachineTile = memo(function MachineTile({ isLarge, onOpen, ...tile 
   const statusText = t(`common:machineStatus.${status}`);
   const headline = useTileHeadline(tile);
   const operatorText = tile.operatorName ?? t('noOperator');
-  const progressText = workOrderNumber
-    ? joinTextParts([
-        t('progress', { done: goodQuantity, planned: plannedQuantity }),
-        workOrderNumber,
-      ])
+  const quantityText = workOrderNumber
+    ? t('progress', { done: goodQuantity, planned: plannedQuantity })
     : t('noActiveCard');
+  const progressText = joinTextParts([quantityText, workOrderNumber]);
 
   return (
     <TouchSurface
@@ -58,7 +56,7 @@ export const MachineTile = memo(function MachineTile({ isLarge, onOpen, ...tile 
         { backgroundColor: tones[tone].tint, borderColor: tones[tone].border },
       ]}
     >
-      <View style={styles.header}>
+      <View style={styles.line}>
         <AppText variant={variants.code} weight="bold" numberOfLines={2} style={styles.code}>
           {code}
         </AppText>
@@ -86,9 +84,24 @@ export const MachineTile = memo(function MachineTile({ isLarge, onOpen, ...tile 
           tone={tone}
           ratio={workOrderNumber ? goodQuantity / plannedQuantity : 0}
         />
-        <AppText variant={variants.detail} color="textSecondary" numberOfLines={2}>
-          {progressText}
-        </AppText>
+        <View style={styles.line}>
+          <AppText
+            variant={variants.detail}
+            weight={workOrderNumber ? 'semibold' : 'regular'}
+            color="textSecondary"
+          >
+            {quantityText}
+          </AppText>
+          <AppText
+            variant={variants.detail}
+            weight="regular"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.code}
+          >
+            {workOrderNumber}
+          </AppText>
+        </View>
       </View>
     </TouchSurface>
   );
@@ -97,7 +110,7 @@ export const MachineTile = memo(function MachineTile({ isLarge, onOpen, ...tile 
 const createStyles = ({ radii, space }) => ({
   tile: { flexGrow: 1, gap: space.xs, padding: space.md, borderRadius: radii.tile, borderWidth: 1 },
   largeTile: { paddingHorizontal: space.lg },
-  header: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -106,5 +119,5 @@ const createStyles = ({ radii, space }) => ({
   },
   code: { flexShrink: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  progress: { flexGrow: 1, justifyContent: 'flex-end', gap: space.xs + 2, paddingTop: space.xs },
+  progress: { gap: space.xs + 2, paddingTop: space.xs },
 });

@@ -26,7 +26,12 @@ function StatusFilterButton({ status, count, isSelected, onPress }) {
     >
       <View style={[styles.chip, isSelected && selectedStyle]}>
         <AppIcon name={icon} color={tone} size={11} />
-        <AppText variant="small" color={isSelected ? tone : 'textSecondary'}>
+        <AppText
+          variant="small"
+          color={isSelected ? tone : 'textSecondary'}
+          centered
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
@@ -68,9 +73,11 @@ export function StatusBreakdown({ counts, selectedStatus, onToggle, style }) {
 
 const createStyles = ({ colors, radii, space }) => ({
   bar: { flexDirection: 'row', gap: 1, height: 8, overflow: 'hidden', borderRadius: radii.pill },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingTop: space.xs },
-  filter: { flexGrow: 1, justifyContent: 'center' },
+  filters: { flexDirection: 'row', columnGap: space.xs, paddingTop: space.xs },
+  filter: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs + 2 },
+  label: { flexShrink: 1 },
   chip: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -78,7 +85,7 @@ const createStyles = ({ colors, radii, space }) => ({
     padding: space.xs,
     paddingVertical: space.xs + 2,
     borderColor: colors.hairline,
-    borderRadius: radii.pill,
+    borderRadius: radii.tile,
     borderWidth: 1,
   },
 });

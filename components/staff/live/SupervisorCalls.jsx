@@ -1,8 +1,6 @@
 import { MINUTE_MS } from '@shiftmark/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../../constants/theme.js';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import {
   useCallAcknowledgement,
@@ -12,6 +10,7 @@ import { useCanSupervise } from '../../../hooks/staff/records/useCanSupervise.js
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
 import { joinTextParts } from '../../../utils/floor/textParts.js';
 import { AppButton } from '../../common/AppButton.jsx';
+import { IconButton } from '../../common/IconButton.jsx';
 import { NoticeBanner } from '../../common/NoticeBanner.jsx';
 
 const COLLAPSED_CALL_COUNT = 3;
@@ -35,12 +34,12 @@ function SupervisorCallBanner({ calls, now, style }) {
       ])}
       trailing={
         canSupervise && (
-          <AppButton
-            variant="secondary"
+          <IconButton
+            icon="checkmark"
+            color="brand"
             label={t('calls.acknowledge')}
-            loading={isPending}
+            disabled={isPending}
             onPress={acknowledge}
-            style={styles.button}
           />
         )
       }
@@ -77,5 +76,3 @@ export function SupervisorCalls({ now, bannerStyle }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { paddingHorizontal: SPACE.sm } });

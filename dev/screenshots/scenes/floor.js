@@ -52,7 +52,7 @@ export const scenes = {
   async machine({ openApp, capture }) {
     const page = await openAs(openApp, await getBusyPlant());
     await clickControl(page, /^CNC-04/);
-    await waitForText(page, /OEE \d/);
+    await waitForText(page, /OEE \d.* good/);
     await capture(page, 'machine', { sizes: ['phone', 'smallPhone', 'tablet'] });
     await capture(page, 'machine', ARABIC_SHOT);
     await capture(page, 'machine', SPANISH_SHOT);

@@ -7,7 +7,7 @@ import { useRecordTexts } from './useRecordTexts.js';
 
 /**
  * Returns the `FactList` facts that entries, downtime, sessions and review items have in common:
- * `context` says who, where and on which card, and `notes` holds reasons, approver and remarks.
+ * `context` says where and on which card, and `notes` holds reasons, approver and remarks.
  */
 export function useRecordFacts(record) {
   const { t } = useTranslation('floor');
@@ -18,14 +18,12 @@ export function useRecordFacts(record) {
   const defectReasonIds = getDefectReasonIds(record);
 
   return {
+    operator: {
+      label: t('fields.operator'),
+      value: getOperatorName(record.operator_id),
+      onPress: record.session_id ? () => openRecord('checkSessions', record.session_id) : undefined,
+    },
     context: [
-      {
-        label: t('fields.operator'),
-        value: getOperatorName(record.operator_id),
-        onPress: record.session_id
-          ? () => openRecord('checkSessions', record.session_id)
-          : undefined,
-      },
       { label: t('fields.machine'), value: getMachineCode(record.machine_id) },
       { label: t('fields.shift'), value: record.shift_date && getShiftName(record.shift_id) },
       {

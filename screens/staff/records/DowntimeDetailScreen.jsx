@@ -34,7 +34,7 @@ function DowntimeSummary({ event }) {
 
 function DowntimeDetail({ title, event }) {
   const { t } = useTranslation('floor');
-  const { context, notes, createTimeFact } = useRecordFacts(event);
+  const { operator, context, notes, createTimeFact } = useRecordFacts(event);
   return (
     <RecordDetailLayout
       title={title}
@@ -42,6 +42,7 @@ function DowntimeDetail({ title, event }) {
       record={event}
       summary={<DowntimeSummary event={event} />}
       facts={[
+        operator,
         ...context,
         createTimeFact('start_at'),
         createTimeFact('end_at'),

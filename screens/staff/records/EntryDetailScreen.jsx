@@ -6,7 +6,7 @@ import { RecordLoader } from '../../../components/staff/records/RecordLoader.jsx
 import { useRecordFacts } from '../../../hooks/staff/records/useRecordFacts.js';
 
 function EntryDetail({ title, entry }) {
-  const { context, notes, createTimeFact } = useRecordFacts(entry);
+  const { operator, context, notes, createTimeFact } = useRecordFacts(entry);
   return (
     <RecordDetailLayout
       title={title}
@@ -17,7 +17,7 @@ function EntryDetail({ title, entry }) {
           <QuantityFigures quantities={entry} isMuted={entry.status === 'voided'} />
         </Card>
       }
-      facts={[...context, createTimeFact('recorded_at'), ...notes]}
+      facts={[operator, ...context, createTimeFact('recorded_at'), ...notes]}
     />
   );
 }

@@ -35,7 +35,7 @@ function ReviewStatusNotice({ reviewItem }) {
 
 function ReviewDetail({ title, reviewItem }) {
   const { occurredAt, fields } = getReviewSubject(reviewItem);
-  const { context, notes, createTimeFact } = useRecordFacts({
+  const { operator, context, notes, createTimeFact } = useRecordFacts({
     ...fields,
     machine_id: reviewItem.machine_id,
   });
@@ -50,7 +50,7 @@ function ReviewDetail({ title, reviewItem }) {
           <CorrectionSubject collection="reviewItems" record={reviewItem} />
         </>
       }
-      facts={[...context, createTimeFact('recorded_at', occurredAt), ...notes]}
+      facts={[operator, ...context, createTimeFact('recorded_at', occurredAt), ...notes]}
     />
   );
 }
