@@ -50,7 +50,7 @@ describe('work history', () => {
     const app = await renderWorkHistory(plant);
 
     const label =
-      /^Session on CNC-04, .*Face match 87%, WO-1042 · Turning · 80 good · 2 scrap, Downtime 15 min, 1 h 50 min$/;
+      /^Session on CNC-04, .*Face match 87%, WO-1042 · Turning 80 good · 2 scrap, Logged downtime 15 min, 1 h 50 min$/;
     expect(await app.findByLabelText(label)).toBeOnTheScreen();
   });
 

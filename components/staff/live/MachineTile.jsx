@@ -71,7 +71,6 @@ export const MachineTile = memo(function MachineTile({ isLarge, onOpen, ...tile 
         variant={variants.headline}
         weight="semibold"
         color={status === 'down' ? 'down' : 'text'}
-        numberOfLines={2}
       >
         {headline}
       </AppText>

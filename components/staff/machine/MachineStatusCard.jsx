@@ -4,9 +4,8 @@ import { SPACE } from '../../../constants/theme.js';
 import { useCorrectionActions } from '../../../hooks/staff/corrections/useCorrectionActions.js';
 import { useOpenRecord } from '../../../hooks/staff/records/useOpenRecord.js';
 import { useLastSeenText, useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
-import { getJobCardTitle, joinSpokenParts } from '../../../utils/floor/textParts.js';
+import { getJobCardTitle } from '../../../utils/floor/textParts.js';
 import { AppButton } from '../../common/AppButton.jsx';
-import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';
 import { InitialsAvatar } from '../../common/InitialsAvatar.jsx';
@@ -25,7 +24,7 @@ function StatusLine({ summary: { status, statusSince, downtime } }) {
   return (
     <View style={styles.row}>
       <MachineStatusPill status={status} />
-      <AppText variant="label" numberOfLines={2} style={styles.fill}>
+      <AppText variant="label" style={styles.fill}>
         {isOffline ? lastSeenText : downtime && getReasonLabel(downtime.reason_id)}
       </AppText>
       {!isOffline && statusSince !== null && <ElapsedTimer startAt={statusSince} />}
@@ -43,25 +42,25 @@ function OperatorLine({ summary: { session, jobCard } }) {
 
   const name = getOperatorName(session.operator_id);
   const cardText = jobCard ? getJobCardTitle(jobCard) : t('noActiveCard');
-  const progressText =
-    jobCard && t('progress', { done: jobCard.qty_good, planned: jobCard.qty_planned });
-  const trailing = (
-    <View style={styles.progress}>
-      <AppText variant="caption" weight="semibold">
-        {progressText}
-      </AppText>
-      <AppIcon name="chevron-forward" size={16} color="textMuted" />
-    </View>
-  );
   return (
     <ListRow
-      label={joinSpokenParts([name, cardText, progressText])}
       leading={<InitialsAvatar name={name} />}
       title={name}
       subtitle={cardText}
-      trailing={trailing}
       onPress={() => openRecord('checkSessions', session.id)}
     />
+  );
+}
+
+function ProgressLine({ jobCard }) {
+  const { t } = useTranslation('floor');
+  return (
+    <View style={[styles.row, styles.spacedItem]}>
+      <ProgressBar ratio={jobCard.qty_good / jobCard.qty_planned} style={styles.fill} />
+      <AppText variant="caption" weight="semibold">
+        {t('progress', { done: jobCard.qty_good, planned: jobCard.qty_planned })}
+      </AppText>
+    </View>
   );
 }
 
@@ -76,9 +75,7 @@ export function MachineStatusCard({ summary }) {
     <Card style={styles.card}>
       <StatusLine summary={summary} />
       <OperatorLine summary={summary} />
-      {jobCard && (
-        <ProgressBar ratio={jobCard.qty_good / jobCard.qty_planned} style={styles.spacedItem} />
-      )}
+      {jobCard && <ProgressLine jobCard={jobCard} />}
       {actions.length > 0 && (
         <View style={[styles.row, styles.spacedItem]}>
           {actions.map(({ name, label, open }) => (
@@ -100,7 +97,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: SPACE.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   fill: { flex: 1 },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   spacedItem: { marginBottom: SPACE.md },
   button: { flex: 1, paddingHorizontal: SPACE.sm },
 });

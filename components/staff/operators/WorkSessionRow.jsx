@@ -11,7 +11,7 @@ export function WorkSessionRow({ session, entries, downtimeEvents }) {
   const { t } = useTranslation('floor');
   const { clock } = useServices();
   const texts = useRecordTexts();
-  const { durationMs, downtimeMs, cards } = summarizeSession({
+  const { durationMs, cards, stopDurations } = summarizeSession({
     session,
     entries,
     downtimeEvents,
@@ -20,14 +20,18 @@ export function WorkSessionRow({ session, entries, downtimeEvents }) {
   const cardTitles = useJobCardTitles(cards.map(({ jobCardId }) => jobCardId));
   const machineCode = texts.getMachineCode(session.machine_id);
 
-  const highlights = cards.map(({ quantities }, index) => ({
-    icon: 'cube-outline',
-    text: joinTextParts([cardTitles[index], texts.getQuantitiesText(quantities)]),
-  }));
-  if (downtimeMs > 0) {
-    const duration = texts.formatShortDuration(downtimeMs);
-    highlights.push({ icon: 'timer-outline', text: t('workHistory.downtime', { duration }) });
-  }
+  const highlights = [
+    ...cards.map(({ quantities }, index) => ({
+      label: cardTitles[index],
+      value: texts.getQuantitiesText(quantities),
+    })),
+    ...[
+      [t('workHistory.downtime'), stopDurations.unplannedMs],
+      [t('workHistory.plannedStops'), stopDurations.plannedMs],
+    ]
+      .filter(([, stopMs]) => stopMs > 0)
+      .map(([label, stopMs]) => ({ label, value: texts.formatShortDuration(stopMs) })),
+  ];
 
   return (
     <RecordRow

@@ -6,7 +6,6 @@ import { useCorrectionActions } from '../../../hooks/staff/corrections/useCorrec
 import { useOpenRecord } from '../../../hooks/staff/records/useOpenRecord.js';
 import { isRecordEdited } from '../../../utils/floor/revisionHistory.js';
 import { joinSpokenParts } from '../../../utils/floor/textParts.js';
-import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { IconChip } from '../../common/IconChip.jsx';
 import { TonePill } from '../../common/TonePill.jsx';
@@ -22,7 +21,7 @@ function useRecordPill(record) {
 /**
  * An entry, downtime or session in a list. A tap opens its detail, and a long press its corrections.
  * `title` is the spoken form of `titleContent`. Under it come the captions in `lines`, then
- * `highlights` of `{ icon, text }`.
+ * `highlights` of `{ label, value }`.
  */
 export function RecordRow({
   collection,
@@ -49,7 +48,7 @@ export function RecordRow({
           title,
           pill?.label,
           ...lines,
-          ...highlights.map(({ text }) => text),
+          ...highlights.map(({ label, value }) => `${label} ${value}`),
           time,
         ])}
         onPress={() => openRecord(collection, record.id)}
@@ -78,11 +77,13 @@ export function RecordRow({
               {line}
             </AppText>
           ))}
-          {highlights.map((highlight, index) => (
+          {highlights.map(({ label, value }, index) => (
             <View key={index} style={styles.highlight}>
-              <AppIcon name={highlight.icon} size={14} color="textMuted" />
-              <AppText variant="caption" weight="medium" style={styles.texts}>
-                {highlight.text}
+              <AppText variant="caption" color="textSecondary" style={styles.highlightText}>
+                {label}
+              </AppText>
+              <AppText variant="caption" weight="semibold" style={styles.highlightText}>
+                {value}
               </AppText>
             </View>
           ))}
@@ -106,7 +107,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACE.sm,
   },
-  highlight: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2, marginTop: SPACE.xs },
+  highlight: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+    marginTop: SPACE.xs,
+  },
+  highlightText: { flexShrink: 1 },
   pill: { paddingVertical: 0, paddingHorizontal: SPACE.sm },
   voided: { textDecorationLine: 'line-through' },
 });
