@@ -1,4 +1,5 @@
 import { buildOperationRecord, OPERATION_TYPES, QUANTITY_FIELDS } from '@shiftmark/domain';
+import { createIncrementalFold } from '../outbox/createIncrementalFold.js';
 
 // An operation stays in the projection for a while after the server has stored it, since triggers
 // and listeners lag. So each one below changes nothing once the server's data shows its effect.
@@ -100,7 +101,8 @@ const APPLIERS = {
   },
 };
 
-function applyOperations(previous, operations, owner) {
+function applyOperations(previous, operations, pairing) {
+  const owner = { ownerUid: pairing.kiosk_uid, machineId: pairing.machine_id };
   const projection = {
     ...previous,
     sessions: new Map(previous.sessions),
@@ -113,21 +115,9 @@ function applyOperations(previous, operations, owner) {
   return projection;
 }
 
-const lastResults = new WeakMap();
+const foldOperations = createIncrementalFold(applyOperations);
 
-/**
- * Returns `serverView` with `operations` applied. When `operations` only extends the list of the
- * last call, only the new ones are applied, so Submit does not slow down as the outbox grows.
- */
+/** Returns `serverView` with the `operations` of the kiosk of `pairing` applied. */
 export function projectOperations(serverView, operations, pairing) {
-  const owner = { ownerUid: pairing?.kiosk_uid, machineId: pairing?.machine_id };
-  const last = lastResults.get(serverView);
-  const isExtension = last?.operations.every((operation, index) => operation === operations[index]);
-  if (isExtension && last.operations.length === operations.length) return last.projection;
-
-  const projection = isExtension
-    ? applyOperations(last.projection, operations.slice(last.operations.length), owner)
-    : applyOperations(serverView, operations, owner);
-  lastResults.set(serverView, { operations, projection });
-  return projection;
+  return pairing ? foldOperations(serverView, operations, pairing) : serverView;
 }

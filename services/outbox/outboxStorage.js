@@ -10,7 +10,7 @@ const toRows = (items) => new Map(items.map((item) => [getRowKey(item), item]));
 
 /**
  * Reads the stored items in sequence order. An unparsable row is copied aside and becomes a
- * damaged item. A row that cannot be read stays as it is, and is counted in `unreadableCount`.
+ * damaged item. A row that cannot be read stays as it is, and is listed in `unreadableIds`.
  */
 export async function readOutbox(storage) {
   const { rows, unreadableKeys } = await readRows(storage, ITEM_ROW_PREFIX);
@@ -28,7 +28,7 @@ export async function readOutbox(storage) {
   }
   if (damagedRows.length > 0) await storage.multiSet(damagedRows);
   items.sort((first, second) => getItemSequence(first) - getItemSequence(second));
-  return { items, unreadableCount: unreadableKeys.length, isLoaded: true };
+  return { items, unreadableIds: unreadableKeys.map(getItemId), isLoaded: true };
 }
 
 /**

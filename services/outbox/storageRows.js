@@ -1,3 +1,5 @@
+import { createSerialQueue } from '../face/createSerialQueue.js';
+
 const READ_ATTEMPT_COUNT = 3;
 const REWRITE_DELAY_MS = 5000;
 
@@ -56,9 +58,9 @@ export function parseRow(text) {
  * It removes only rows that it was told about or has written, so an unread row is never lost.
  */
 export function createRowWriter(storage, isEqual = Object.is) {
+  const enqueueWrite = createSerialQueue();
   let storedRows = new Map();
   let latestRows = null;
-  let previousWrite = Promise.resolve();
   let rewriteTimer;
 
   async function writeLatestRows() {
@@ -78,8 +80,7 @@ export function createRowWriter(storage, isEqual = Object.is) {
   /** Writes run one at a time. After a failed one, the next writes its changes too. */
   function writeRows(rows = latestRows) {
     latestRows = rows;
-    previousWrite = previousWrite.then(writeLatestRows, writeLatestRows);
-    return previousWrite;
+    return enqueueWrite(writeLatestRows);
   }
 
   function setStoredRows(rows) {

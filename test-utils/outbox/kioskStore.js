@@ -45,12 +45,13 @@ export async function launchStore(services, pairing) {
   await new Promise((resolve) => {
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
   });
-  store.dispatch(setKioskPairing(pairing));
+  store.dispatch(setKioskPairing({ ...pairing }));
   return { store, persistor };
 }
 
 /** A kiosk's store with no network, a cached plant, and a clock that moves only when told to. */
-export async function createOfflineKiosk({ sources, storage = createMemoryStorage() } = {}) {
+export async function createOfflineKiosk({ sources } = {}) {
+  const storage = createMemoryStorage();
   const clock = { time: START_TIME, now: () => clock.time };
   const storageFaults = { readFailureCount: 0, writeFailureCount: 0 };
   let run;

@@ -67,11 +67,15 @@ export async function startSyncedKiosk(plant, machineId = plant.machine.id) {
     run = { store, persistor, stopSync, storage: services.storage };
   }
 
-  /** Takes a new identity, as after the pairing screen. */
-  async function pair({ customToken, pairing }) {
-    kill();
+  async function signIn({ customToken, pairing }) {
     await signInWithCustomToken(firebase.auth, customToken);
     kiosk.pairing = pairing;
+  }
+
+  /** Takes a new identity, as after the pairing screen. */
+  async function pair(account) {
+    kill();
+    await signIn(account);
     await restart();
   }
 
@@ -105,6 +109,7 @@ export async function startSyncedKiosk(plant, machineId = plant.machine.id) {
     waitUntilSent: (options) => waitFor(selectIsSent, options),
     kill,
     restart,
+    signIn,
     pair,
     setOnline,
     waitFor,

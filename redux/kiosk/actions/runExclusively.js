@@ -1,8 +1,9 @@
-const lastTasks = new WeakMap();
+import { createSerialQueue } from '../../../services/face/createSerialQueue.js';
+
+const queuesByStore = new WeakMap();
 
 /** Runs `task` after the store's earlier tasks, so that a second tap sees what the first did. */
 export function runExclusively(getState, task) {
-  const result = (lastTasks.get(getState) ?? Promise.resolve()).then(task, task);
-  lastTasks.set(getState, result);
-  return result;
+  if (!queuesByStore.has(getState)) queuesByStore.set(getState, createSerialQueue());
+  return queuesByStore.get(getState)(task);
 }

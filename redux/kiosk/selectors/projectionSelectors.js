@@ -1,16 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { projectOperations } from '../../../services/kiosk/projection.js';
 import { createServerView } from '../../../services/kiosk/serverView.js';
-import { isReviewItem } from '../../../services/outbox/outboxItems.js';
 import { selectPairing, selectSources } from './cacheSelectors.js';
-import { selectOwnItems } from './syncSelectors.js';
+import { selectProjectedOperations } from './syncSelectors.js';
 
 const selectServerView = createSelector(selectSources, createServerView);
-
-/** The pending and acknowledged operations, oldest first. */
-export const selectProjectedOperations = createSelector(selectOwnItems, (items) =>
-  items.filter((item) => item.operation && !isReviewItem(item)).map((item) => item.operation),
-);
 
 /** The last server state with the kiosk's own operations applied. */
 export const selectProjection = createSelector(

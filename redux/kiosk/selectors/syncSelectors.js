@@ -1,14 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isPlausibleTime, parseReviewOperation } from '@shiftmark/domain';
 import { advanceClock, getClockStatus } from '../../../services/kiosk/correctedClock.js';
-import {
-  belongsToPairing,
-  isPendingItem,
-  isReviewItem,
-  isUnsentItem,
-  OUTBOX_CAPACITY,
-  OUTBOX_WARNING_COUNT,
-} from '../../../services/outbox/outboxItems.js';
+import { OUTBOX_CAPACITY, OUTBOX_WARNING_COUNT } from '../../../services/outbox/outboxItems.js';
+import { summarizeItems } from '../../../services/outbox/summarizeItems.js';
 import { createSourceSelector, selectPairing } from './cacheSelectors.js';
 
 /** The clock at `deviceTime`. Before the first reading, the pairing's time is the last one known. */
@@ -43,14 +37,11 @@ function selectAccess(state) {
 
 export const selectAllItems = (state) => state.outbox.items;
 
-/** The outbox items of the paired machine, oldest first. */
-export const selectOwnItems = createSelector([selectAllItems, selectPairing], (items, pairing) =>
-  pairing ? items.filter((item) => belongsToPairing(item, pairing)) : [],
-);
+const selectSummary = createSelector([selectAllItems, selectPairing], summarizeItems);
 
-export const selectPendingItems = createSelector(selectOwnItems, (items) =>
-  items.filter(isPendingItem),
-);
+export const selectPendingItems = (state) => selectSummary(state).pendingItems;
+export const selectLocalReviewItems = (state) => selectSummary(state).reviewItems;
+export const selectProjectedOperations = (state) => selectSummary(state).projectedOperations;
 
 export const selectPendingOperations = createSelector(selectPendingItems, (items) =>
   items.map((item) => item.operation),
@@ -60,30 +51,24 @@ export const selectServerReviewItems = createSourceSelector('reviewItems');
 
 /** What this machine's kiosks could not store, until a supervisor resolves it. */
 export const selectReviewItems = createSelector(
-  [selectServerReviewItems, selectOwnItems],
-  (serverItems, items) => {
+  [selectServerReviewItems, selectLocalReviewItems, (state) => state.outbox.unreadableIds],
+  (serverItems, items, unreadableIds) => {
     const reviewItems = new Map();
     for (const item of serverItems.filter(({ source }) => source === 'kiosk')) {
       const operation = parseReviewOperation(item);
       reviewItems.set(item.id, { id: item.id, cause: item.cause, operation });
     }
-    for (const { id, review_cause: cause, operation } of items.filter(isReviewItem)) {
+    for (const { id, review_cause: cause, operation } of items) {
       if (!reviewItems.has(id)) reviewItems.set(id, { id, cause: cause ?? 'refused', operation });
     }
+    for (const id of unreadableIds) reviewItems.set(id, { id, cause: 'damaged', operation: null });
     return [...reviewItems.values()];
   },
 );
 
-function countUnsentItems(items) {
-  return items.reduce((count, item) => (isUnsentItem(item) ? count + 1 : count), 0);
-}
-
-const selectUnsentCount = createSelector(selectAllItems, countUnsentItems);
-const selectOwnUnsentCount = createSelector(selectOwnItems, countUnsentItems);
-
 export function selectStorageStatus(state) {
   if (!state.outbox.isLoaded) return 'unreadable';
-  const unsentCount = selectUnsentCount(state);
+  const { unsentCount } = selectSummary(state);
   if (unsentCount >= OUTBOX_CAPACITY) return 'full';
   return unsentCount >= OUTBOX_WARNING_COUNT ? 'nearlyFull' : 'ok';
 }
@@ -92,8 +77,8 @@ export const selectSyncStatus = createSelector(
   [
     selectConnection,
     (state) => selectPendingItems(state).length,
-    (state) => selectReviewItems(state).length + state.outbox.unreadableCount,
-    (state) => selectUnsentCount(state) - selectOwnUnsentCount(state),
+    (state) => selectReviewItems(state).length,
+    (state) => selectSummary(state).heldCount,
     selectStorageStatus,
     selectAccess,
   ],

@@ -9,7 +9,7 @@ export const itemsChanged = createAction('outbox/itemsChanged');
 /** Payload: item ids. */
 export const itemsRetired = createAction('outbox/itemsRetired');
 
-const INITIAL_STATE = { items: [], unreadableCount: 0, isLoaded: false };
+const INITIAL_STATE = { items: [], unreadableIds: [], isLoaded: false };
 
 // Not a createSlice reducer, since Immer would visit each of thousands of items on every Submit.
 export function outboxReducer(state = INITIAL_STATE, { type, payload }) {

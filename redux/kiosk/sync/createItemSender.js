@@ -6,7 +6,11 @@ import {
   sendItems,
   sendReviewItem,
 } from '../../../services/outbox/sendItems.js';
-import { selectKioskTime, selectOwnItems, selectPendingItems } from '../selectors/syncSelectors.js';
+import {
+  selectKioskTime,
+  selectLocalReviewItems,
+  selectPendingItems,
+} from '../selectors/syncSelectors.js';
 import { itemsChanged } from '../slices/outboxSlice.js';
 
 /**
@@ -72,7 +76,7 @@ export function createItemSender({ store, services, pairing, checkServer }) {
       await sendBatch(selectNextBatch(state));
       return true;
     }
-    const refusedItem = selectOwnItems(state).find(
+    const refusedItem = selectLocalReviewItems(state).find(
       (item) => item.status === ITEM_STATUSES.refused && !postponedIds.has(item.id),
     );
     if (refusedItem) await sendForReview(refusedItem);

@@ -7,12 +7,8 @@ import {
 } from '../../../services/api/queries/kioskSyncQueries.js';
 import { subscribeToSources } from '../../../services/kiosk/subscribeToSources.js';
 import { selectMachinesById, selectSources } from '../selectors/cacheSelectors.js';
-import {
-  selectOpenSession,
-  selectPlantOpenSessions,
-  selectProjectedOperations,
-} from '../selectors/projectionSelectors.js';
-import { selectKioskTime } from '../selectors/syncSelectors.js';
+import { selectOpenSession, selectPlantOpenSessions } from '../selectors/projectionSelectors.js';
+import { selectKioskTime, selectProjectedOperations } from '../selectors/syncSelectors.js';
 import { getCacheScope, sourcesReceived } from '../slices/kioskCacheSlice.js';
 import { kioskRevoked } from '../slices/kioskDeviceSlice.js';
 import { watchSelector } from './watchSelector.js';

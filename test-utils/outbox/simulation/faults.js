@@ -121,15 +121,15 @@ export const FAULTS = {
   async revokeKiosk(simulation, station) {
     const { kiosk, machineId } = station;
     const { admin } = simulation;
-    await runCallableAs(admin, unpairKiosk, { kiosk_uid: kiosk.pairing.kiosk_uid });
     scheduleRecovery(simulation, station, async () => {
       const codeRequest = { machine_id: machineId, device_label: 'Tablet' };
       const { code } = await runCallableAs(admin, createPairingCode, codeRequest);
       const { token, pairing } = await runCallableAs(null, pairKiosk, { code });
       kiosk.setOnline(true);
-      await kiosk.pair({ customToken: token, pairing });
       station.kill();
+      await kiosk.signIn({ customToken: token, pairing });
     });
+    await runCallableAs(admin, unpairKiosk, { kiosk_uid: kiosk.pairing.kiosk_uid });
   },
 
   async editLatestEntry(simulation, station) {
