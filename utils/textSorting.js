@@ -1,11 +1,9 @@
+import { normalizeText } from './textSearch.js';
+
 // Numbers are padded so that CNC-2 sorts before CNC-10. Intl.Collator does that too, but each of
 // its comparisons is a native call on Hermes, which is too slow for thousands of rows.
 const toSortKey = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+  normalizeText(text).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 
 /** Returns a copy of `records` ordered by the text in `field`, ignoring case and accents. */
 export function sortByText(records, field) {
