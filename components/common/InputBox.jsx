@@ -31,7 +31,6 @@ export function InputBox({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        textAlign={isRtl ? 'right' : 'left'}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -40,7 +39,12 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+        style={[
+          styles.input,
+          { textAlign: isRtl ? 'right' : 'left' },
+          inputProps.multiline && styles.multiline,
+          inputStyle,
+        ]}
         {...inputProps}
       />
       {trailing}

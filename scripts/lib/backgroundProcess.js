@@ -27,7 +27,8 @@ export async function startBackgroundProcess({
     buffer: false,
     reject: false,
     stdin: 'ignore',
-    forceKillAfterDelay: 30_000,
+    // The Firebase CLI waits up to 60 s for queued triggers. Killing it would orphan Firestore's JVM.
+    forceKillAfterDelay: 120_000,
   });
   addCleanup(async () => {
     subprocess.kill('SIGTERM');

@@ -1,9 +1,11 @@
 import { format, parse } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../../constants/theme.js';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useServices } from '../../../hooks/common/useServices.js';
-import { AppButton } from '../AppButton.jsx';
+import { IconButton } from '../IconButton.jsx';
 import { FieldFrame } from './FieldFrame.jsx';
 import { PickerButton } from './PickerButton.jsx';
 import { PickerPresenter } from './PickerPresenter.jsx';
@@ -42,21 +44,26 @@ export function DateTimeField({
 
   return (
     <FieldFrame label={label} {...frameProps}>
-      <PickerButton
-        label={label}
-        icon={icon}
-        valueText={value && mode === 'date' ? formatDate(value, 'long') : value || null}
-        placeholder={placeholder}
-        hasError={Boolean(frameProps.error)}
-        onPress={() => setPickerValue(parseValue(value) ?? new Date(clock.now()))}
-      />
-      {clearable && value ? (
-        <AppButton
-          variant="plain"
-          label={t('actions.clearField', { label })}
-          onPress={() => onChange(null)}
-        />
-      ) : null}
+      <View style={styles.row}>
+        <View style={styles.picker}>
+          <PickerButton
+            label={label}
+            icon={icon}
+            valueText={value && mode === 'date' ? formatDate(value, 'long') : value || null}
+            placeholder={placeholder}
+            hasError={Boolean(frameProps.error)}
+            onPress={() => setPickerValue(parseValue(value) ?? new Date(clock.now()))}
+          />
+        </View>
+        {clearable && value ? (
+          <IconButton
+            icon="close"
+            variant="filled"
+            label={t('actions.clearField', { label })}
+            onPress={() => onChange(null)}
+          />
+        ) : null}
+      </View>
       {pickerValue && (
         <PickerPresenter
           title={label}
@@ -71,3 +78,8 @@ export function DateTimeField({
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  picker: { flex: 1 },
+});
