@@ -1,5 +1,5 @@
 import { APPROVAL_PIN_LENGTH } from '@shiftmark/domain';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../common/useServices.js';
 import { useApprovalPinCheck } from '../face/useApprovalPinCheck.js';
 
@@ -12,6 +12,21 @@ export function useApprovalPinEntry({ onApprove }) {
   const [failure, setFailure] = useState(null);
   const approverUid = approvers.length === 1 ? approvers[0].uid : selectedUid;
 
+  // The check takes a moment, and a dialog cancelled meanwhile must approve nothing.
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  function handleResult(approver) {
+    if (!isMountedRef.current) return;
+    if (approver) onApprove(approver);
+    else rejectPin('wrongPin');
+  }
+
   function rejectPin(cause) {
     haptics.error();
     setPin('');
@@ -23,10 +38,7 @@ export function useApprovalPinEntry({ onApprove }) {
     setPin(nextPin);
     setFailure(null);
     if (nextPin.length !== APPROVAL_PIN_LENGTH) return;
-    checkPin(approverUid, nextPin).then(
-      (approver) => (approver ? onApprove(approver) : rejectPin('wrongPin')),
-      () => rejectPin('checkFailed'),
-    );
+    checkPin(approverUid, nextPin).then(handleResult, () => rejectPin('checkFailed'));
   }
 
   return {

@@ -23,7 +23,7 @@ function selectNewAssignee(state, { jobCard, params }) {
 }
 
 /** Returns the props of a `WorkNotice` when the card on screen was closed or reassigned, else null. */
-export function useJobCardNotice({ jobCard, isActive, params, showJobCards }) {
+export function useJobCardNotice({ jobCard, isActive, params, leaveJobCard }) {
   const { t } = useTranslation('kiosk');
   const { describeJobCard } = useRecordTexts();
   const { dismissedNoticeIds, dismissNotice } = useKioskLock();
@@ -36,7 +36,7 @@ export function useJobCardNotice({ jobCard, isActive, params, showJobCards }) {
       tone: 'down',
       title: t(`notices.cardClosed.${status}`, { jobCard: name }),
       message: t('notices.cardClosed.message'),
-      action: { label: t('notices.pickCard'), onPress: showJobCards },
+      action: { label: t('notices.pickCard'), onPress: leaveJobCard },
     };
   }
 

@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { KIOSK_ROUTES } from '../../navigation/routes/kioskRoutes.js';
-import { finishJobCard, selectActiveJobCard, selectJobCard } from '../../redux/kiosk/index.js';
+import {
+  finishJobCard,
+  pauseJobCard,
+  selectActiveJobCard,
+  selectJobCard,
+} from '../../redux/kiosk/index.js';
 import { useMessageText } from '../common/useMessageText.js';
 import { useToast } from '../common/useToast.js';
 import { useEntryForm } from './useEntryForm.js';
@@ -27,9 +32,16 @@ export function useProductionEntry() {
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
 
   const showJobCards = () => navigation.popTo(KIOSK_ROUTES.jobCards);
+
+  function leaveJobCard() {
+    // A session that still holds a closed card would show the machine as running.
+    if (!isActive) runAction(pauseJobCard());
+    showJobCards();
+  }
+
   const form = useEntryForm();
   const submission = useEntrySubmission({ jobCard, onSaved: () => form.selectField('good') });
-  const jobCardNotice = useJobCardNotice({ jobCard, isActive, params, showJobCards });
+  const jobCardNotice = useJobCardNotice({ jobCard, isActive, params, leaveJobCard });
   const sessionNotice = useSessionNotice();
 
   function getBlockedReason() {
@@ -55,7 +67,7 @@ export function useProductionEntry() {
     submission,
     notice: jobCardNotice ?? sessionNotice,
     blockedReason: getBlockedReason(),
-    showJobCards,
+    leaveJobCard,
     isConfirmingFinish: isConfirmingFinish && isActive,
     setIsConfirmingFinish,
     finishCard,

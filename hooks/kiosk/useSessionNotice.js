@@ -18,7 +18,7 @@ export function useSessionNotice() {
   const session = useSelector(selectOpenSession);
   const stop = useSelector((state) => selectUnexplainedDowntime(state, now));
 
-  if (stop) {
+  if (stop && !dismissedNoticeIds.includes(stop.id)) {
     return {
       tone: 'down',
       icon: 'help-circle-outline',
@@ -30,6 +30,7 @@ export function useSessionNotice() {
         label: t('notices.unexplained.action'),
         onPress: () => openSheet(stop.end_at === null ? null : stop),
       },
+      onDismiss: () => dismissNotice(stop.id),
     };
   }
 

@@ -23,7 +23,7 @@ export function ProductionEntryScreen() {
   const hasHeader = isActive && !(notice && isCompact);
 
   const actions = [
-    { icon: 'albums-outline', label: t('jobCards.action'), onPress: entry.showJobCards },
+    { icon: 'albums-outline', label: t('jobCards.action'), onPress: entry.leaveJobCard },
     {
       icon: 'flag-outline',
       label: t('finishCard.action'),

@@ -86,6 +86,22 @@ test('each kind of defect is asked for its own reason in turn', async () => {
   ]);
 });
 
+test('one of 30 reasons can be found by a search', async () => {
+  const reasons = await Promise.all(
+    Array.from({ length: 29 }, (_, index) =>
+      plant.addRecord('reasons', { kind: 'scrap', label: `Fault ${index}` }),
+    ),
+  );
+  await typeQuantity(app, 'Scrap', 2);
+  await tapControl(app, 'All 30');
+
+  await app.type('Search', '27');
+  fireEvent.press(app.getAllByLabelText('Fault 27').at(-1));
+  await tapControl(app, 'Submit');
+
+  await expectStoredRecords(plant, 'productionEntries', [{ reason_ids: [reasons[27].id] }]);
+});
+
 test('a remark of up to 250 characters is saved with the entry', async () => {
   const remarks = 'x'.repeat(250);
   await tapControl(app, 'Add a remark');

@@ -1,3 +1,4 @@
+import { within } from '@testing-library/react-native';
 import {
   addApprover,
   APPROVAL_PIN,
@@ -52,7 +53,7 @@ test('five wrong PINs lock the pad', async () => {
   await app.findByText('Wrong PIN. 4 tries left.');
   await typeDigits(app, '111111'.repeat(4));
 
-  await app.findByText('Too many wrong tries. Try again in 5 min.');
+  await app.findByText('Too many tries. Try again in 5 min.');
   expect(app.getByLabelText('1')).toBeDisabled();
 });
 
@@ -63,8 +64,8 @@ test('with 100 planned, 80 and 30 are accepted and 1 more needs approval', async
 
   await typeQuantity(app, 'Good', 1);
   await tapControl(app, 'Submit');
-  await app.findByText('A supervisor must approve this');
-  await typeDigits(app, APPROVAL_PIN);
+  const dialog = await app.findByLabelText('A supervisor must approve this');
+  await typeDigits(within(dialog), APPROVAL_PIN);
 
   await expectStoredRecords(plant, 'productionEntries', [
     { good: 80, approved_by: null },

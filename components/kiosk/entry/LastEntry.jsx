@@ -76,7 +76,7 @@ export function LastEntry({ canRepeat, onRepeat }) {
   );
 }
 
-const createStyles = ({ space, isCompact }) => ({
+const createStyles = ({ sizes, space, isCompact }) => ({
   section: { flexGrow: 1, gap: isCompact ? space.xs : space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   fill: { flex: 1 },
@@ -86,6 +86,6 @@ const createStyles = ({ space, isCompact }) => ({
     justifyContent: 'flex-end',
     gap: space.sm,
   },
-  repeatButton: { flex: 1 },
+  repeatButton: { flex: 1, minHeight: sizes.control },
   undoButton: { width: '38%' },
 });

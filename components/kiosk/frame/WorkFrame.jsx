@@ -53,7 +53,7 @@ export function WorkFrame({ children }) {
 }
 
 const styles = StyleSheet.create({
-  machineName: { flexShrink: 1 },
+  machineName: { flexShrink: 1, maxWidth: '52%' },
   shiftName: { flexShrink: 2 },
   operatorName: { maxWidth: '17%' },
 });

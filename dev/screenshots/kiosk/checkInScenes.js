@@ -88,7 +88,7 @@ export const checkInScenes = {
     await waitForText(page, 'Wrong PIN');
     await capture(page, 'override-wrong-pin');
     await typeDigits(page, '1'.repeat(24));
-    await waitForText(page, 'Too many wrong tries');
+    await waitForText(page, 'Too many tries');
     await capture(page, 'override-locked');
   },
 

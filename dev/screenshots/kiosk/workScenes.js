@@ -149,6 +149,10 @@ export const workScenes = {
     for (const label of ['Good', 'Rejected', 'Rework', 'Scrap']) {
       await typeQuantity(page, label, 88_888);
     }
+    await clickControl(page, /^All \d/);
+    await capture(page, 'long-reason-list');
+    await clickControl(page, /^Coolant.* 1$/, 'radio');
+    await clickControl(page, /^Scrap \d/, 'radio');
     await captureVariants(capture, page, 'long-entry');
     await clickControl(page, 'Downtime');
     await capture(page, 'long-downtime');
