@@ -35,8 +35,12 @@ export async function addApprover(plant) {
 /** Presses the control with this accessible `label`, once it is enabled. */
 export async function tapControl(app, label) {
   const control = await waitUntil(() => {
-    const element = app.getByLabelText(label);
-    expect(element).toBeEnabled();
+    // A failing `getBy` query formats the whole tree, which is too slow to poll.
+    const element = app.queryByLabelText(label);
+    const { accessibilityState, 'aria-disabled': isAriaDisabled } = element?.props ?? {};
+    if (!element || isAriaDisabled || accessibilityState?.disabled) {
+      throw new Error(`No enabled control has the label ${label}.`);
+    }
     return element;
   });
   fireEvent.press(control);

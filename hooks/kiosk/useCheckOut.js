@@ -36,8 +36,7 @@ export function useCheckOut() {
 
   function keepWorking() {
     const { name, params } = getWorkRoute(jobCard);
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.replace(name, params);
+    navigation.popTo(name, params);
   }
 
   return {

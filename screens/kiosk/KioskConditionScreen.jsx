@@ -6,7 +6,6 @@ import { Card } from '../../components/common/Card.jsx';
 import { EmptyState } from '../../components/common/EmptyState.jsx';
 import { NoticeBanner } from '../../components/common/NoticeBanner.jsx';
 import { BrandFrame } from '../../components/kiosk/frame/BrandFrame.jsx';
-import { useServices } from '../../hooks/common/useServices.js';
 import { useTheme, useThemedStyles } from '../../hooks/common/useTheme.js';
 import { requestSync, selectSyncStatus } from '../../redux/kiosk/index.js';
 import { forgetKioskPairing } from '../../redux/slices/identitySlice.js';
@@ -18,14 +17,13 @@ const CONDITIONS = {
   storageUnreadable: { icon: 'warning-outline', tone: 'down', actionNames: ['tryNow'] },
   neverSynced: { icon: 'cloud-offline-outline', tone: 'idle', actionNames: ['tryNow'] },
   downloading: { icon: 'cloud-download-outline', tone: 'brand', actionNames: [] },
-  wrongClock: { icon: 'time-outline', tone: 'idle', actionNames: ['carryOn', 'openSettings'] },
+  wrongClock: { icon: 'time-outline', tone: 'idle', actionNames: ['carryOn'] },
 };
 
 /** Explains a `condition` of `useBlockingCondition`, and what becomes of the unsent items. */
 export function KioskConditionScreen({ condition, onContinue }) {
   const { t } = useTranslation('kiosk');
   const dispatch = useDispatch();
-  const { openSettings } = useServices();
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { pendingCount } = useSelector(selectSyncStatus);
@@ -35,7 +33,6 @@ export function KioskConditionScreen({ condition, onContinue }) {
     tryNow: () => dispatch(requestSync()),
     finishUp: onContinue,
     carryOn: onContinue,
-    openSettings: () => openSettings(),
   };
 
   return (

@@ -1,14 +1,18 @@
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { useKioskTime } from '../../../hooks/kiosk/useKioskTime.js';
+import { selectPlant } from '../../../redux/kiosk/index.js';
 import { AppText } from '../../common/AppText.jsx';
 import { SyncBanner } from '../sync/SyncBanner.jsx';
 
 function PlantClock() {
   const { formatTime } = useFormatters();
   const now = useKioskTime();
+  // The time zone is unknown until the plant is cached.
+  if (useSelector(selectPlant) === null) return null;
   return (
     <AppText variant="heading" weight="bold" tabular>
       {formatTime(now)}

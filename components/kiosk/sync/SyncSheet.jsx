@@ -70,7 +70,7 @@ export function SyncSheet({ onClose }) {
   const isOffline = connection === 'offline';
 
   return (
-    <ModalSheet title={t('sync.title')} scrolls={false} onClose={onClose}>
+    <ModalSheet title={t('sync.title')} scrolls={rows.length === 0} onClose={onClose}>
       {(isOffline || pendingCount > 0) && (
         <NoticeBanner
           tone={isOffline ? 'idle' : 'brand'}
@@ -90,24 +90,25 @@ export function SyncSheet({ onClose }) {
       <StorageNotice />
       {reviewCount > 0 && <NoticeBanner tone="down" message={t('sync.reviewMessage')} />}
       {heldCount > 0 && <NoticeBanner message={t('sync.held', { count: heldCount })} />}
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => row.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
-            <OutboxRow operation={item.operation} cause={item.cause} />
-          </GroupedRow>
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="cloud-done-outline"
-            tone="running"
-            title={t('sync.emptyTitle')}
-            message={t('sync.emptyMessage')}
-          />
-        }
-      />
+      {rows.length === 0 ? (
+        <EmptyState
+          icon="cloud-done-outline"
+          tone="running"
+          title={t('sync.emptyTitle')}
+          message={t('sync.emptyMessage')}
+        />
+      ) : (
+        <FlashList
+          data={rows}
+          keyExtractor={(row) => row.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item, index }) => (
+            <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
+              <OutboxRow operation={item.operation} cause={item.cause} />
+            </GroupedRow>
+          )}
+        />
+      )}
     </ModalSheet>
   );
 }

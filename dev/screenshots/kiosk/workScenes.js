@@ -60,6 +60,21 @@ export const workScenes = {
     await capture(page, 'job-cards-empty');
   },
 
+  async manyJobCards({ openApp, capture }) {
+    const plant = await createKioskPlant();
+    const { id, ...cardFields } = await plant.fetchRecord('jobCards', 'facing');
+    const batch = plant.ref.firestore.batch();
+    for (let seq = 1; seq <= 1996; seq += 1) {
+      batch.set(plant.ref.collection('jobCards').doc(), { ...cardFields, seq });
+    }
+    await batch.commit();
+    const page = await openApp({ account: plant.account });
+    await page.getByText('Tap to check in').waitFor({ timeout: 120_000 });
+    await presentFace(page, 'face1');
+    await waitForText(page, 'Machine · 2,000');
+    await capture(page, 'job-cards-2000');
+  },
+
   async entry({ openApp, capture }) {
     const { plant, page } = await openEntryForm(openApp);
     await capture(page, 'entry-empty');
