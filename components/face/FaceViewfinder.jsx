@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/common/useServices.js';
 import { useTheme } from '../../hooks/common/useTheme.js';
 import { IconChip } from '../common/IconChip.jsx';
 
-// Both layers draw in a centred square of 100 units, which is the part that becomes the frame.
+// Both layers draw in a centred square of 100 units, as wide as the view's shorter side.
 const VIEW_BOX = '0 0 100 100';
 const OVAL = { cx: 50, cy: 50, rx: 29, ry: 38 };
 const OVAL_PATH = [

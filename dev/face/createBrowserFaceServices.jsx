@@ -9,8 +9,14 @@ import { WebcamPreview } from './WebcamPreview.jsx';
 
 const PREVIEW_SIZE = 480;
 
+function startLiteRt() {
+  // Emscripten's settings. Its default sends progress messages to console.error, which Expo shows.
+  globalThis.Module = { printErr: console.debug };
+  return loadLiteRt(WASM_ROUTE);
+}
+
 async function loadBrowserModel(name) {
-  await (getGlobalLiteRtPromise() ?? loadLiteRt(WASM_ROUTE));
+  await (getGlobalLiteRtPromise() ?? startLiteRt());
   return compileLiteRtModel(MODEL_ROUTE + name);
 }
 

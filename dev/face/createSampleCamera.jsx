@@ -45,7 +45,7 @@ export function createSampleCamera({ loadFrame, getPreviewUri = () => null }) {
     const uri = faceName && getPreviewUri({ faceName, defect });
     return (
       <View testID="face-preview" style={style}>
-        {uri ? <Image source={{ uri }} resizeMode="cover" style={{ flex: 1 }} /> : null}
+        {uri ? <Image source={{ uri }} resizeMode="contain" style={{ flex: 1 }} /> : null}
       </View>
     );
   }

@@ -1,12 +1,12 @@
 import jpeg from 'jpeg-js';
-import { FRAME_QUALITY, FRAME_SIZE } from '../../services/face/frameFormat.js';
+import { FRAME_QUALITY, FRAME_SIZE, getCenterSquare } from '../../services/face/frameFormat.js';
 import { CHANNEL_COUNT, warpToTensor } from '../../services/face/imageSampling.js';
 import { createSquareTransform } from '../../services/face/transforms.js';
 
 /** Returns the centre square of `image`, which is what the camera adapter crops. */
 export function getCenterRegion({ width, height }) {
   const center = { x: (width - 1) / 2, y: (height - 1) / 2 };
-  return { center, side: Math.min(width, height), angle: 0 };
+  return { center, side: getCenterSquare({ width, height }).width, angle: 0 };
 }
 
 /** Crops the square `region` of `image` to an RGB image, with its levels multiplied by `gain`. */

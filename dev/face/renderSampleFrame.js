@@ -48,7 +48,7 @@ export function renderSampleFrame({ faceName, defect = null, captureIndex = 0, s
 
   if (defect === 'blurred') {
     const thumbnail = cropImage(image, region, { size: BLURRED_SIZE });
-    return renderFrame(thumbnail, getCenterRegion(thumbnail), { size });
+    return renderFrame(thumbnail, { ...getCenterRegion(thumbnail), side: BLURRED_SIZE }, { size });
   }
   return renderFrame(image, region, { size, gain: defect === 'too_dark' ? DARK_GAIN : gain });
 }

@@ -110,19 +110,19 @@ describe('capturing a frame', () => {
     });
   });
 
-  test('crops the centre square', async () => {
+  test('crops the square around the oval', async () => {
     await captureFrame();
     expect(context.crop).toHaveBeenCalledWith({
-      originX: 200,
-      originY: 0,
-      width: 1200,
-      height: 1200,
+      originX: 320,
+      originY: 120,
+      width: 960,
+      height: 960,
     });
   });
 
   test('scales down by at most half at each step', async () => {
     await captureFrame();
-    expect(context.resize.mock.calls.map(([{ width }]) => width)).toEqual([600, 300, FRAME_SIZE]);
+    expect(context.resize.mock.calls.map(([{ width }]) => width)).toEqual([480, 240, FRAME_SIZE]);
   });
 
   test('releases every native image', async () => {
