@@ -35,7 +35,6 @@ export function selectIsCacheReady(state) {
   return hasSources && selectPlant(state) !== null && selectMachine(state) !== null;
 }
 
-export const selectCredentialsVersion = (state) => selectPlant(state)?.credentials_version ?? null;
 export const selectMatchThreshold = (state) => selectPlant(state)?.match_threshold ?? null;
 
 export const selectOperators = createSourceSelector('operators');

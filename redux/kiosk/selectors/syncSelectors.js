@@ -16,7 +16,6 @@ export const selectKioskTime = (state, deviceTime) =>
   selectAdvancedClock(state, deviceTime).last_time;
 
 export const selectClockStatus = (state) => getClockStatus(state.kioskDevice.clock);
-export const selectLastServerContactAt = (state) => state.kioskDevice.lastServerContactAt;
 export const selectConnection = (state) => state.kioskConnection.connection;
 
 /** Whether the clock has been reset, or has moved far, since the server last confirmed it. */
