@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppButton } from '../common/AppButton.jsx';
 import { AppIcon } from '../common/AppIcon.jsx';
+import { IconButton } from '../common/IconButton.jsx';
 import { ListRow } from '../common/ListRow.jsx';
 import { NoticeBanner } from '../common/NoticeBanner.jsx';
 import { RowGroup } from '../common/RowGroup.jsx';
@@ -28,7 +28,14 @@ export function ImportFileSettings({ flow }) {
           tone="brand"
           title={flow.fileName}
           subtitle={fileDetails?.filter(Boolean).join(' · ')}
-          trailing={<AppButton variant="plain" label={t('changeFile')} onPress={flow.pickFile} />}
+          trailing={
+            <IconButton
+              icon="folder-open-outline"
+              variant="filled"
+              label={t('changeFile')}
+              onPress={flow.pickFile}
+            />
+          }
         />
         {Object.entries(flow.request.options).map(([option, answer]) => (
           <ListRow

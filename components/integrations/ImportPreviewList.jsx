@@ -2,7 +2,7 @@ import { IMPORT_OUTCOMES } from '@shiftmark/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useMessageText } from '../../hooks/common/useMessageText.js';
 import { useThemedStyles } from '../../hooks/common/useTheme.js';
 import { ChoiceChip } from '../common/ChoiceChip.jsx';
@@ -37,7 +37,12 @@ function OutcomeFilter({ rowCounts, selected, onSelect }) {
   const outcomes = IMPORT_OUTCOMES.filter((outcome) => rowCounts[outcome] > 0);
   if (outcomes.length < 2) return null;
   return (
-    <View role="radiogroup" style={styles.filters}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.filters}
+    >
       {[null, ...outcomes].map((outcome) => (
         <ChoiceChip
           key={String(outcome)}
@@ -46,7 +51,7 @@ function OutcomeFilter({ rowCounts, selected, onSelect }) {
           onPress={() => onSelect(outcome)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -110,6 +115,6 @@ export function ImportPreviewList({ flow }) {
 
 const createStyles = ({ sizes, space }) => ({
   header: { gap: sizes.gap, paddingBottom: sizes.gap },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  filters: { gap: space.sm },
   content: { paddingBottom: space.lg },
 });

@@ -18,6 +18,7 @@ export function ImportProgress({ progress }) {
     >
       <ProgressBar
         ratio={progress ? progress.written_count / progress.total_count : 0}
+        onTint
         height={10}
         label={label}
         style={styles.bar}

@@ -1,5 +1,7 @@
 import { IMPORT_TIMEOUT_SECONDS, SECOND_MS } from '@shiftmark/domain';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { isConnectionError } from '../../utils/userMessages.js';
+import { useServices } from '../common/useServices.js';
 import { useCallable } from '../staff/useCallable.js';
 
 export const IMPORT_CALL_OPTIONS = { timeoutMs: IMPORT_TIMEOUT_SECONDS * SECOND_MS, gcTime: 0 };
@@ -9,13 +11,14 @@ export const IMPORT_CALL_OPTIONS = { timeoutMs: IMPORT_TIMEOUT_SECONDS * SECOND_
  * preview of the file stays on screen while the next one loads.
  */
 export function useImportPreview(kind) {
+  const { network } = useServices();
   const [request, setRequest] = useState(null);
   const [preview, setPreview] = useState(null);
-  const mutation = useCallable('previewImport', IMPORT_CALL_OPTIONS);
+  const { mutate, isPending, error } = useCallable('previewImport', IMPORT_CALL_OPTIONS);
 
   function sendRequest(nextRequest) {
     setRequest(nextRequest);
-    mutation.mutate(nextRequest, { onSuccess: setPreview });
+    mutate(nextRequest, { onSuccess: setPreview });
   }
 
   function restartPreview(nextRequest) {
@@ -23,11 +26,16 @@ export function useImportPreview(kind) {
     sendRequest(nextRequest);
   }
 
+  const retryOnReconnect = useEffectEvent((isConnected) => {
+    if (isConnected && isConnectionError(error)) sendRequest(request);
+  });
+  useEffect(() => network.subscribe((isConnected) => retryOnReconnect(isConnected)), [network]);
+
   return {
     request,
     preview,
-    isLoading: mutation.isPending,
-    error: mutation.error,
+    isLoading: isPending,
+    error,
     loadFile: (fileBase64) =>
       restartPreview({ kind, file_base64: fileBase64, mapping: {}, options: {} }),
     setColumn(fieldName, columnIndex) {

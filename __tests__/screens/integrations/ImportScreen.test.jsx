@@ -79,6 +79,16 @@ test('keeps the preview when the import fails offline', async () => {
   expect(app.getByText('Import 3 rows')).toBeTruthy();
 });
 
+test('loads a preview that failed offline once the connection returns', async () => {
+  const { app, chooseFile } = await openImport('Operators');
+  app.device.setOnline(false);
+  await chooseFile(readFixture('operators.csv'));
+  await app.findByText('No connection');
+
+  app.device.setOnline(true);
+  expect(await app.findByText('Operator Ñ Example')).toBeTruthy();
+});
+
 test('shares a template with the column names', async () => {
   const { app } = await openImport('Machines');
   await app.press('Get the template');

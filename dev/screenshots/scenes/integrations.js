@@ -86,7 +86,7 @@ export const scenes = {
     await capture(page, 'import-refused');
 
     const request = new Promise((resolve) => page.route('**/previewImport', resolve, { times: 1 }));
-    await chooseFile(page, 'Change', 'plan.csv', WEEKLY_PLAN);
+    await chooseFile(page, 'Change file', 'plan.csv', WEEKLY_PLAN);
     await capture(page, 'import-loading');
     await (await request).abort();
     await waitForText(page, 'No connection');
@@ -94,12 +94,19 @@ export const scenes = {
   },
 
   async importProgress({ openApp, capture }) {
-    const page = await openImport(openApp, 'Job cards');
-    await chooseFile(page, 'Choose a file', 'january.csv', createJobCardCsv(4000));
-    await clickControl(page, 'Import 4,000 rows');
+    const { page, plant } = await openSetupList(openApp, 'Job cards');
+    await clickControl(page, 'Import');
+    await chooseFile(page, 'Choose a file', 'january.csv', WEEKLY_PLAN);
+    await waitForText(page, 'no such machine');
+    await capture(page, 'import-preview-first', { schemes: ['light'] });
+
+    // The request is held and its progress is written here, so that the picture is repeatable.
+    const route = new Promise((resolve) => page.route('**/commitImport', resolve));
+    await clickControl(page, /^Import \d rows/);
+    const { import_id: id } = (await route).request().postDataJSON().data;
+    await plant.addRecord('imports', { id, written_count: 3200, total_count: 5000 });
     await waitForText(page, 'records saved');
     await capture(page, 'import-progress', { sizes: ['phone'] });
-    await waitForText(page, 'Import finished');
   },
 
   async signalKey({ openApp, capture }) {

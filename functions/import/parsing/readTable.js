@@ -16,7 +16,8 @@ const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
 const REPLACEMENT_CHARACTER = '\ufffd';
-const NON_ASCII_FIELD = /[^,;|"\t\r\n]{0,20}\P{ASCII}[^,;|"\t\r\n]{0,20}/u;
+const NON_ASCII_FIELD = /[^,;|"\t\r\n]{0,20}\P{ASCII}[^,;|"\t\r\n]{0,20}/gu;
+const SAMPLE_FIELD_COUNT = 3;
 const SAMPLE_LENGTH = 1024;
 const MAX_CONTROL_SHARE = 0.03;
 
@@ -29,15 +30,25 @@ function assertNotBinary(text) {
   if (controlCount > SAMPLE_LENGTH * MAX_CONTROL_SHARE) throw new ImportFileError('unreadable');
 }
 
+function getNonAsciiSample(text) {
+  const fields = new Set();
+  for (const [field] of text.matchAll(NON_ASCII_FIELD)) {
+    if (fields.add(field).size === SAMPLE_FIELD_COUNT) break;
+  }
+  return [...fields].join(', ');
+}
+
+/** Offers each character set that reads the file differently from the ones before it. */
 function createEncodingQuestion(bytes, text) {
+  const encodings = IMPORT_OPTION_VALUES.encoding;
+  const texts = encodings.map((encoding) => decodeText(bytes, encoding));
   return {
     option: 'encoding',
     row_number: text.slice(0, text.indexOf(REPLACEMENT_CHARACTER)).split(/\r\n?|\n/).length,
-    value: text.match(NON_ASCII_FIELD)[0],
-    choices: IMPORT_OPTION_VALUES.encoding.map((encoding) => ({
-      answer: encoding,
-      reading: decodeText(bytes, encoding).match(NON_ASCII_FIELD)[0],
-    })),
+    value: getNonAsciiSample(text),
+    choices: encodings
+      .map((encoding, index) => ({ answer: encoding, reading: getNonAsciiSample(texts[index]) }))
+      .filter((choice, index) => texts.indexOf(texts[index]) === index),
   };
 }
 

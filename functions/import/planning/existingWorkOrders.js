@@ -2,7 +2,6 @@ import { getUniqueKey, groupByKey, splitIntoChunks, toRecord } from '@shiftmark/
 import { fetchRecords } from '../../lib/firestoreReads.js';
 import { getUniqueKeyRef } from '../../setup/recordWrites.js';
 
-const MAX_IN_FILTER_VALUES = 30;
 const DOCUMENTS_PER_READ = 500;
 
 async function fetchExistingRecords(firestore, refs) {
@@ -14,7 +13,7 @@ async function fetchExistingRecords(firestore, refs) {
 
 /**
  * Returns a Map from unique key to `{ workOrder, cards }` for those of `numbers` that exist.
- * The reads grow with the file, not with the plant's history.
+ * Only open work orders come with their cards, so the plant's closed history is not read.
  */
 export async function fetchExistingWorkOrders(plantRef, numbers) {
   const { firestore } = plantRef;
@@ -22,18 +21,16 @@ export async function fetchExistingWorkOrders(plantRef, numbers) {
     firestore,
     numbers.map((number) => getUniqueKeyRef(plantRef, 'workOrders', { number })),
   );
-  const ids = reservations.map((reservation) => reservation.record_id);
+  if (reservations.length === 0) return new Map();
 
-  const [workOrders, ...cardChunks] = await Promise.all([
+  const [workOrders, cards] = await Promise.all([
     fetchExistingRecords(
       firestore,
-      ids.map((id) => plantRef.collection('workOrders').doc(id)),
+      reservations.map(({ record_id: id }) => plantRef.collection('workOrders').doc(id)),
     ),
-    ...splitIntoChunks(ids, MAX_IN_FILTER_VALUES).map((chunk) =>
-      fetchRecords(plantRef.collection('jobCards').where('work_order_id', 'in', chunk)),
-    ),
+    fetchRecords(plantRef.collection('jobCards').where('work_order_status', '==', 'open')),
   ]);
-  const cardsByWorkOrderId = groupByKey(cardChunks.flat(), (card) => card.work_order_id);
+  const cardsByWorkOrderId = groupByKey(cards, (card) => card.work_order_id);
   return new Map(
     workOrders.map((workOrder) => [
       getUniqueKey('workOrders', workOrder),
