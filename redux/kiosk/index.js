@@ -14,5 +14,4 @@ export * from './selectors/jobCardSelectors.js';
 export * from './selectors/projectionSelectors.js';
 export * from './selectors/sessionSelectors.js';
 export * from './selectors/syncSelectors.js';
-export { clearEntryDraft } from './slices/entryDraftSlice.js';
 export { requestSync } from './slices/kioskConnectionSlice.js';
