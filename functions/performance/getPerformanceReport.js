@@ -7,21 +7,35 @@ import {
   getWindowKey,
   groupByKey,
   listDatesInRange,
+  splitIntoChunks,
   toMonth,
 } from '@shiftmark/domain';
 import { fetchPlantCalendar } from './plantCalendar.js';
 import { fetchRollupsOfDates } from './rollupDocuments.js';
 import { fetchOpenSpans } from './sourceRecords.js';
 
-/** Returns a Map from each machine with open records to their spans by window key. */
-async function fetchOpenSpansByMachine({ plantRef, machineId, calendar, windows, now }) {
+// Reading a few months at a time bounds the memory of a year's report.
+const MONTHS_PER_BATCH = 2;
+
+/** Returns the period's `windows`, and a Map from machine to its open records' spans by window key. */
+async function fetchOpenState({ plantRef, machineId, fromDate, toDate, now }) {
+  const calendar = await fetchPlantCalendar(plantRef);
+  const windows = calendar.listWindowsOfDates(fromDate, toDate);
+  if (windows.length === 0) return { windows, openSpansByMachine: new Map() };
+
   const spans = await fetchOpenSpans({ plantRef, machineId, ...getWindowBounds(windows), now });
-  return new Map(
+  const openSpansByMachine = new Map(
     [...groupByKey(spans, (span) => span.machine_id)].map(([spanMachineId, machineSpans]) => [
       spanMachineId,
       assignSpansToWindows({ spans: machineSpans, windows, calendar }),
     ]),
   );
+  return { windows, openSpansByMachine };
+}
+
+async function fetchRollupBatch(scope, months) {
+  const fetches = months.map(([month, dates]) => fetchRollupsOfDates({ ...scope, month, dates }));
+  return (await Promise.all(fetches)).flat();
 }
 
 /**
@@ -31,12 +45,13 @@ async function fetchOpenSpansByMachine({ plantRef, machineId, calendar, windows,
 export async function getPerformanceReport({ data, plantRef, now }) {
   const { from_date: fromDate, to_date: toDate, group_by: groupBy, filters = {} } = data;
   const { addSummary, buildReport } = createReportBuilder({ groupBy, filters });
-  const calendar = await fetchPlantCalendar(plantRef);
-  const windows = calendar.listWindowsOfDates(fromDate, toDate);
-  if (windows.length === 0) return buildReport();
-
   const scope = { plantRef, machineId: filters.machine_id };
-  const openSpansByMachine = await fetchOpenSpansByMachine({ ...scope, calendar, windows, now });
+  const months = [...groupByKey(listDatesInRange(fromDate, toDate), toMonth)];
+  const [firstMonths, ...laterMonthBatches] = splitIntoChunks(months, MONTHS_PER_BATCH);
+  const [{ windows, openSpansByMachine }, firstBatch] = await Promise.all([
+    fetchOpenState({ ...scope, fromDate, toDate, now }),
+    fetchRollupBatch(scope, firstMonths),
+  ]);
 
   function addRollup(machineId, rollup) {
     const key = getWindowKey(rollup);
@@ -46,12 +61,14 @@ export async function getPerformanceReport({ data, plantRef, now }) {
     addSummary({ ...rollup, machine_id: machineId, time });
   }
 
-  // One month at a time bounds the memory of a year's report.
-  for (const [month, dates] of groupByKey(listDatesInRange(fromDate, toDate), toMonth)) {
-    for (const { machineId, rollups } of await fetchRollupsOfDates({ ...scope, month, dates })) {
+  function addBatch(batch) {
+    for (const { machineId, rollups } of batch) {
       rollups.forEach((rollup) => addRollup(machineId, rollup));
     }
   }
+
+  addBatch(firstBatch);
+  for (const batchMonths of laterMonthBatches) addBatch(await fetchRollupBatch(scope, batchMonths));
 
   // An open record can have reached windows in which nothing has been written yet.
   for (const [machineId, remainingSpansByWindow] of openSpansByMachine) {
