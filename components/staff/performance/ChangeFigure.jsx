@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../../hooks/common/useFormatters.js';
+import { useLocale } from '../../../hooks/common/useLocale.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { TonePill } from '../../common/TonePill.jsx';
@@ -20,7 +21,11 @@ export function getChangePoints(ratio, previousRatio) {
 /** An arrow and a number of percentage `points`, as a pill or as small text. */
 export function ChangeFigure({ points, isPill = false }) {
   const { t } = useTranslation('performance');
-  const value = useFormatters().formatNumber(Math.abs(points));
+  const { localeTag } = useLocale();
+  const value = useMemo(
+    () => Math.abs(points).toLocaleString(localeTag, { minimumFractionDigits: 1 }),
+    [localeTag, points],
+  );
   const { name, icon, tone } = DIRECTIONS[Math.sign(points)];
 
   return (

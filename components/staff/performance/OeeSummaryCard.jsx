@@ -64,7 +64,7 @@ export function OeeSummaryCard({ report, previousTotal }) {
               key={field}
               field={field}
               ratio={total[field]}
-              previousRatio={previousTotal?.[field]}
+              previousRatio={oeePoints === null ? null : previousTotal[field]}
             />
           ))}
         </View>
@@ -73,7 +73,7 @@ export function OeeSummaryCard({ report, previousTotal }) {
         {oeePoints !== null && <ChangeFigure points={oeePoints} isPill />}
         <AppText variant="caption" color="textMuted" style={styles.fill}>
           {oeePoints === null
-            ? t('change.none')
+            ? t(total.oee === null ? 'change.noOee' : 'change.none')
             : t('change.against', { count: countDatesInRange(request.fromDate, request.toDate) })}
         </AppText>
       </View>

@@ -6,13 +6,13 @@ import { ExpandableList } from './ExpandableList.jsx';
 import { LabelledBar } from './LabelledBar.jsx';
 import { TrendChart } from './TrendChart.jsx';
 
-/** OEE by day, as a chart and as a list. It renders nothing for a single day. */
+/** OEE by day, as a chart and as a list. It renders nothing until two days have an OEE. */
 export function TrendCard({ report }) {
   const { t } = useTranslation('performance');
   const { formatDate, formatPercent } = useFormatters();
   const dates = listDatesInRange(report.request.fromDate, report.request.toDate);
   const measuredDays = report.days.filter((day) => day.oee !== null);
-  if (dates.length < 2 || measuredDays.length === 0) return null;
+  if (measuredDays.length < 2) return null;
 
   const oeeByDate = new Map(measuredDays.map((day) => [day.date, day.oee]));
   const rankedDays = [...measuredDays].sort((first, second) => second.oee - first.oee);
