@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@shiftmark/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   buildDowntime,
   buildEntry,

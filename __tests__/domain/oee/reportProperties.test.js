@@ -6,7 +6,7 @@ import {
   splitPlannedTime,
   sumBy,
 } from '@shiftmark/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PROPERTY_SEED, reportInputArbitrary } from '../../../test-utils/performanceArbitraries.js';
 
 const OPTIONS = { seed: PROPERTY_SEED, numRuns: 150 };

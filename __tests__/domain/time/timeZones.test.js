@@ -5,7 +5,7 @@ import {
   toLocalTime,
   toTimestamp,
 } from '@shiftmark/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const ZONES = [
   'UTC',

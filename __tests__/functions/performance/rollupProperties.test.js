@@ -1,5 +1,5 @@
 import { GROUPING_FIELDS, groupByKey, HOUR_MS, MINUTE_MS } from '@shiftmark/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { rebuildPlantRollups } from '../../../functions/performance/rebuildPlantRollups.js';
 import {
   MACHINE_IDS,
