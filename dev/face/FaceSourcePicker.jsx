@@ -7,7 +7,7 @@ const THUMBNAIL_SIZE = 36;
 const BAR_STYLE = {
   position: 'fixed',
   zIndex: 1000,
-  top: 8,
+  top: 80,
   left: 8,
   maxWidth: 'calc(100vw - 32px)',
   display: 'flex',
