@@ -14,7 +14,7 @@ export function CopyableValue({ label, value, onCopy }) {
         <AppText variant="caption" color="textMuted">
           {label}
         </AppText>
-        <AppText selectable weight="medium" dir="ltr" style={styles.value}>
+        <AppText selectable variant="caption" weight="medium" dir="ltr" style={styles.value}>
           {value}
         </AppText>
       </View>

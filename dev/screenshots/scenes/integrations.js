@@ -93,22 +93,6 @@ export const scenes = {
     await capture(page, 'import-offline');
   },
 
-  async importProgress({ openApp, capture }) {
-    const { page, plant } = await openSetupList(openApp, 'Job cards');
-    await clickControl(page, 'Import');
-    await chooseFile(page, 'Choose a file', 'january.csv', WEEKLY_PLAN);
-    await waitForText(page, 'no such machine');
-    await capture(page, 'import-preview-first', { schemes: ['light'] });
-
-    // The request is held and its progress is written here, so that the picture is repeatable.
-    const route = new Promise((resolve) => page.route('**/commitImport', resolve));
-    await clickControl(page, /^Import \d rows/);
-    const { import_id: id } = (await route).request().postDataJSON().data;
-    await plant.addRecord('imports', { id, written_count: 3200, total_count: 5000 });
-    await waitForText(page, 'records saved');
-    await capture(page, 'import-progress', { sizes: ['phone'] });
-  },
-
   async signalKey({ openApp, capture }) {
     const { page, plant, machine } = await openSetupList(openApp, 'Machines');
     await clickControl(page, /^CNC-04/);
@@ -129,5 +113,14 @@ export const scenes = {
     await capture(page, 'signals-receiving');
     await clickControl(page, /^Replace key/);
     await capture(page, 'signals-replace');
+  },
+
+  // Last, because the import is still running when the page closes.
+  async importProgress({ openApp, capture }) {
+    const page = await openImport(openApp, 'Job cards');
+    await chooseFile(page, 'Choose a file', 'january.csv', createJobCardCsv(4000));
+    await clickControl(page, 'Import 4,000 rows');
+    await waitForText(page, 'records saved');
+    await capture(page, 'import-progress', { sizes: ['phone'] });
   },
 };
