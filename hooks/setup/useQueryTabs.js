@@ -1,5 +1,7 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { INTEGRATIONS_ROUTES } from '../../navigation/routes/integrationsRoutes.js';
 import { createAnyRecordQuery } from '../../services/api/queries/setupQueries.js';
 import { combineQueryStates, useLiveQuery } from '../staff/useLiveQuery.js';
 
@@ -11,7 +13,11 @@ export function useQueryTabs(queries, sortRecords) {
   const { t } = useTranslation('setup');
   const tabNames = Object.keys(queries);
   const [tabName, setTabName] = useState(tabNames[0]);
-  const tabQuery = useLiveQuery(queries[tabName]);
+  // An import writes thousands of records, which the covered list need not receive and sort.
+  const isUnderImport = useNavigationState(({ routes }) =>
+    routes.some((route) => route.name === INTEGRATIONS_ROUTES.import),
+  );
+  const tabQuery = useLiveQuery(isUnderImport ? null : queries[tabName]);
   const anyRecord = useLiveQuery(createAnyRecordQuery(queries[tabName].collection));
   const records = useMemo(() => sortRecords(tabQuery.records), [sortRecords, tabQuery.records]);
 
