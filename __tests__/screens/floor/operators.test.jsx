@@ -87,7 +87,9 @@ describe('work history', () => {
     );
     const app = await renderWorkHistory(plant);
 
-    await waitFor(() => expect(app.getAllByLabelText(/^Session on/)).toHaveLength(sessionCount));
+    // A failed matcher prints its argument, which for elements blocks the app for seconds.
+    const countSessions = () => app.queryAllByLabelText(/^Session on/).length;
+    await waitFor(() => expect(countSessions()).toBe(sessionCount));
   });
 
   test('it loads again after a lost connection', async () => {

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@shiftmark/domain';
-import { flagRecord } from '../../../functions/records/reviewFlags.js';
 import { createFloorPlant } from '../../../test-utils/floorPlant.js';
 import {
   expectStoredFields,
@@ -73,12 +72,15 @@ test('a discarded item says who discarded it and why', async () => {
 test("discarding the server's flag voids the entry", async () => {
   const plant = await createFloorPlant();
   const record = await plant.addEntry(await plant.addSession(), { good: 70 });
-  await flagRecord({
-    plantRef: plant.ref,
-    collectionName: 'productionEntries',
-    record,
+  await plant.addRecord('reviewItems', {
+    source: 'server',
     cause: 'over_plan',
-    now: Date.now(),
+    status: 'open',
+    machine_id: record.machine_id,
+    created_at: Date.now(),
+    record_collection: 'productionEntries',
+    record_id: record.id,
+    record,
   });
   const app = await renderReviewList(plant);
   await pressLabels(app, [/^70 good/, 'Discard']);
