@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@shiftmark/domain';
 import { fireEvent } from '@testing-library/react-native';
+import { getCacheScope, sourcesReceived } from '../../../redux/kiosk/slices/kioskCacheSlice.js';
 import {
   createEnrolledPlant,
   expectStoredRecords,
@@ -69,14 +70,17 @@ test('a search finds a card outside the filters by its product', async () => {
 
 test('with 2,000 open cards, only the rows in view are mounted', async () => {
   const plant = await createEnrolledPlant();
-  const { id, ...cardFields } = plant.jobCard;
-  const batch = plant.ref.firestore.batch();
-  for (let seq = 1; seq < 2000; seq += 1) {
-    batch.set(plant.ref.collection('jobCards').doc(), { ...cardFields, seq });
-  }
-  await batch.commit();
-
   const app = await renderCheckedInKiosk(plant);
+  app.device.setOnline(false);
+  const openJobCards = Array.from({ length: 2000 }, (_, seq) => ({
+    ...plant.jobCard,
+    id: `card-${seq}`,
+    seq,
+  }));
+
+  // The cache is filled directly: the tests' XMLHttpRequest cannot stream a download of this size.
+  const scope = getCacheScope(app.account.pairing);
+  app.store.dispatch(sourcesReceived({ scope, sources: { openJobCards } }));
 
   await app.findByText('Machine · 2,000');
   expect((await app.findAllByLabelText(/^Turning, /)).length).toBeLessThan(200);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { useDowntimeSheet } from '../../../hooks/kiosk/useDowntimeSheet.js';
 import { useOpenDowntime } from '../../../hooks/kiosk/useOpenDowntime.js';
@@ -56,7 +56,8 @@ export function WorkActionBar({ actions = [] }) {
   const { isCompact } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { downtime } = useOpenDowntime();
-  const isCrowded = isCompact && downtime !== null && actions.length > 0;
+  const { fontScale } = useWindowDimensions();
+  const isCrowded = isCompact && actions.length > 0 && (downtime !== null || fontScale > 1);
 
   return (
     <View style={styles.bar}>
