@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinTextParts } from '../../utils/textParts.js';
 import { AppIcon } from '../common/AppIcon.jsx';
 import { IconButton } from '../common/IconButton.jsx';
 import { ListRow } from '../common/ListRow.jsx';
@@ -27,7 +28,7 @@ export function ImportFileSettings({ flow }) {
           icon="document-text-outline"
           tone="brand"
           title={flow.fileName}
-          subtitle={fileDetails?.filter(Boolean).join(' · ')}
+          subtitle={fileDetails && joinTextParts(fileDetails)}
           trailing={
             <IconButton
               icon="folder-open-outline"

@@ -1,6 +1,7 @@
 import { IMPORT_FIELDS } from '@shiftmark/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinTextParts } from '../../utils/textParts.js';
 import { ChoiceSheet } from '../common/ChoiceSheet.jsx';
 import { ListRow } from '../common/ListRow.jsx';
 import { RowGroup } from '../common/RowGroup.jsx';
@@ -24,9 +25,7 @@ export function ImportMappingRows({ kind, layout, onSetColumn }) {
       <ListRow
         key={name}
         title={t(`fields.${name}`)}
-        subtitle={
-          column ? [column.label, column.description].filter(Boolean).join(' · ') : emptyText
-        }
+        subtitle={column ? joinTextParts([column.label, column.description]) : emptyText}
         trailing={isMissing ? <TonePill tone="down" label={t('mapping.required')} /> : undefined}
         onPress={() => setEditedField(name)}
       />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useThemedStyles } from '../../hooks/common/useTheme.js';
 import { describeImportProblem, getImportRowTitle } from '../../utils/importMessages.js';
+import { joinTextParts } from '../../utils/textParts.js';
 import { AppText } from '../common/AppText.jsx';
 import { TonePill } from '../common/TonePill.jsx';
 import { OUTCOME_LOOKS } from './importLooks.js';
@@ -49,7 +50,7 @@ export function ImportResultRow({ result }) {
       </View>
       {details.length > 0 && (
         <AppText variant="caption" color="textMuted" numberOfLines={3}>
-          {details.join(' · ')}
+          {joinTextParts(details)}
         </AppText>
       )}
       {listExplanations(t, result).map((explanation) => (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../hooks/common/useTheme.js';
+import { joinTextParts } from '../../utils/textParts.js';
 import { AppText } from '../common/AppText.jsx';
 import { Card } from '../common/Card.jsx';
 import { StatFigure } from '../common/StatFigure.jsx';
@@ -51,7 +52,7 @@ export function ImportSummaryCard({ counts: { rows, work_orders: workOrders } })
       </View>
       {notes.length > 0 && (
         <AppText variant="caption" color="textMuted">
-          {notes.join(' · ')}
+          {joinTextParts(notes)}
         </AppText>
       )}
     </Card>

@@ -1,4 +1,4 @@
-import { SECOND_MS, SIGNAL_TIMEOUT_MS } from '@shiftmark/domain';
+import { SECOND_MS, SIGNAL_TIMEOUT_MS, STATUS_BY_SIGNAL_STATE } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -14,8 +14,6 @@ const CONNECTION_LOOKS = {
   receiving: { icon: 'radio-outline', tone: 'running' },
   silent: { icon: 'cloud-offline-outline', tone: 'idle' },
 };
-
-const STATUS_BY_SIGNAL_STATE = { run: 'running', idle: 'idle', down: 'down' };
 
 function getConnection(signal, now) {
   if (!signal) return 'waiting';

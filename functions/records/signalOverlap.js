@@ -1,3 +1,4 @@
+import { isNotVoided } from '@shiftmark/domain';
 import { fetchRecord, fetchRecords } from '../lib/firestoreReads.js';
 import { writeSignalDowntime } from '../signals/signalWrites.js';
 import { fetchOpenMachineRecords } from './openRecords.js';
@@ -18,7 +19,7 @@ async function fetchLaterEndingEvents(plantRef, stop, transaction) {
     fetchOpenMachineRecords({ plantRef, collectionName, machineId: stop.machine_id }, transaction),
     fetchRecords(closedQuery, transaction),
   ]);
-  return groups.flat().filter((event) => event.id !== stop.id && event.status !== 'voided');
+  return groups.flat().filter((event) => event.id !== stop.id && isNotVoided(event));
 }
 
 /** Returns the changes to a signal's event that an operator's `stop` meets, or null for none. */

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectJobCard, selectOperatorsById, selectReasonsById } from '../../redux/kiosk/index.js';
+import { joinTextParts } from '../../utils/textParts.js';
 import { useFormatters } from '../common/useFormatters.js';
-import { joinDetails, useRecordTexts } from './useRecordTexts.js';
+import { useRecordTexts } from './useRecordTexts.js';
 
 /** Returns the `title` and `details` of an outbox operation, which is null for a damaged row. */
 export function useOperationText(operation) {
@@ -16,12 +17,12 @@ export function useOperationText(operation) {
   if (!operation) return { title: t('sync.damagedItem'), details: null };
 
   return {
-    title: joinDetails([
+    title: joinTextParts([
       t(`records:operationTypes.${operation.type}`),
       describeQuantities(payload),
       reason?.label,
     ]),
-    details: joinDetails([
+    details: joinTextParts([
       formatDateTime(operation.occurred_at),
       operator?.full_name,
       jobCard && describeJobCard(jobCard),

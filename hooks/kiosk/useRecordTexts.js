@@ -1,8 +1,8 @@
 import { QUANTITY_FIELDS } from '@shiftmark/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-
-export const joinDetails = (details) => details.filter(Boolean).join(' · ');
+import { formatShiftTitle } from '../../utils/shiftTitle.js';
+import { joinTextParts } from '../../utils/textParts.js';
 
 export const getFirstName = (operator) => operator.full_name.trim().split(/\s+/)[0];
 
@@ -11,20 +11,16 @@ export function useRecordTexts() {
   const { t } = useTranslation('kiosk');
   return useMemo(
     () => ({
-      describeMachine: (machine) => joinDetails([machine.code, machine.name]),
-      /** A name of several words, such as "Shift A", is already complete. */
-      describeShift(shift) {
-        if (!shift) return t('shift.outside');
-        return shift.name.includes(' ') ? shift.name : t('shift.name', { name: shift.name });
-      },
+      describeMachine: (machine) => joinTextParts([machine.code, machine.name]),
+      describeShift: (shift) => formatShiftTitle(t, shift),
       describeJobCard: (jobCard) =>
         t('jobCard.name', { operation: jobCard.operation, number: jobCard.work_order_number }),
       describeStep: (jobCard) =>
-        joinDetails([jobCard.work_order_number, t('jobCard.step', { seq: jobCard.seq })]),
+        joinTextParts([jobCard.work_order_number, t('jobCard.step', { seq: jobCard.seq })]),
       describeProgress: (jobCard) =>
         t('jobCard.progress', { done: jobCard.qty_good, planned: jobCard.qty_planned }),
       describeQuantities: (quantities) =>
-        joinDetails(
+        joinTextParts(
           QUANTITY_FIELDS.filter((field) => quantities[field] > 0).map((field) =>
             t(`quantities.amounts.${field}`, { quantity: quantities[field] }),
           ),

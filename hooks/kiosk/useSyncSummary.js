@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectSyncStatus } from '../../redux/kiosk/index.js';
-import { joinDetails } from './useRecordTexts.js';
+import { joinTextParts } from '../../utils/textParts.js';
 
 function getAppearance({ connection, pendingCount, reviewCount, storage }) {
   if (storage !== 'ok' || reviewCount > 0) return { tone: 'down', icon: 'alert-circle-outline' };
@@ -15,7 +15,7 @@ export function useSyncSummary() {
   const { t } = useTranslation('kiosk');
   const status = useSelector(selectSyncStatus);
   const { connection, pendingCount, reviewCount } = status;
-  const label = joinDetails([
+  const label = joinTextParts([
     connection === 'offline' && t('sync.offline'),
     pendingCount > 0 && t('sync.pending', { quantity: pendingCount }),
     reviewCount > 0 && t('sync.toReview', { quantity: reviewCount }),

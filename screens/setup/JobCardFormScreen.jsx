@@ -11,8 +11,8 @@ import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { SectionTitle } from '../../components/common/SectionTitle.jsx';
 import { ArchiveRow } from '../../components/setup/ArchiveRow.jsx';
 import { ConfirmedActionRow } from '../../components/setup/ConfirmedActionRow.jsx';
+import { EditedRecordLoader } from '../../components/setup/EditedRecordLoader.jsx';
 import { JobCardSummary } from '../../components/setup/JobCardSummary.jsx';
-import { RecordLoader } from '../../components/setup/RecordLoader.jsx';
 import { FieldCard, FieldRow, SetupForm } from '../../components/setup/SetupForm.jsx';
 import { useAssignmentOptions } from '../../hooks/setup/useAssignmentOptions.js';
 import { useJobCardForm } from '../../hooks/setup/useJobCardForm.js';
@@ -128,8 +128,8 @@ function JobCardForm({ jobCard }) {
 
 export function JobCardFormScreen() {
   return (
-    <RecordLoader collectionName="jobCards">
+    <EditedRecordLoader collectionName="jobCards">
       {(jobCard) => <JobCardForm jobCard={jobCard} />}
-    </RecordLoader>
+    </EditedRecordLoader>
   );
 }

@@ -5,7 +5,7 @@ import { FormTextField } from '../../components/common/form/FormTextField.jsx';
 import { ListRow } from '../../components/common/ListRow.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { ArchiveRow } from '../../components/setup/ArchiveRow.jsx';
-import { RecordLoader } from '../../components/setup/RecordLoader.jsx';
+import { EditedRecordLoader } from '../../components/setup/EditedRecordLoader.jsx';
 import { FieldCard, SetupForm } from '../../components/setup/SetupForm.jsx';
 import { useRecordForm } from '../../hooks/setup/useSetupForm.js';
 import { INTEGRATIONS_ROUTES } from '../../navigation/routes/integrationsRoutes.js';
@@ -63,8 +63,8 @@ function MachineForm({ machine }) {
 
 export function MachineFormScreen() {
   return (
-    <RecordLoader collectionName="machines">
+    <EditedRecordLoader collectionName="machines">
       {(machine) => <MachineForm machine={machine} />}
-    </RecordLoader>
+    </EditedRecordLoader>
   );
 }

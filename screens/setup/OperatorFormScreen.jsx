@@ -7,7 +7,7 @@ import { FormTextField } from '../../components/common/form/FormTextField.jsx';
 import { ListRow } from '../../components/common/ListRow.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { ArchiveRow } from '../../components/setup/ArchiveRow.jsx';
-import { RecordLoader } from '../../components/setup/RecordLoader.jsx';
+import { EditedRecordLoader } from '../../components/setup/EditedRecordLoader.jsx';
 import { FieldCard, SetupForm } from '../../components/setup/SetupForm.jsx';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useRecordForm } from '../../hooks/setup/useSetupForm.js';
@@ -103,8 +103,8 @@ function OperatorForm({ operator }) {
 
 export function OperatorFormScreen() {
   return (
-    <RecordLoader collectionName="operators">
+    <EditedRecordLoader collectionName="operators">
       {(operator) => <OperatorForm operator={operator} />}
-    </RecordLoader>
+    </EditedRecordLoader>
   );
 }

@@ -6,8 +6,8 @@ import { FormSwitchField } from '../../components/common/form/FormSwitchField.js
 import { FormTextField } from '../../components/common/form/FormTextField.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { ArchiveRow } from '../../components/setup/ArchiveRow.jsx';
+import { EditedRecordLoader } from '../../components/setup/EditedRecordLoader.jsx';
 import { ReasonIconField } from '../../components/setup/ReasonIconField.jsx';
-import { RecordLoader } from '../../components/setup/RecordLoader.jsx';
 import { FieldCard, SetupForm } from '../../components/setup/SetupForm.jsx';
 import { useRecordForm } from '../../hooks/setup/useSetupForm.js';
 
@@ -54,8 +54,8 @@ function ReasonForm({ reason }) {
 
 export function ReasonFormScreen() {
   return (
-    <RecordLoader collectionName="reasons">
+    <EditedRecordLoader collectionName="reasons">
       {(reason) => <ReasonForm reason={reason} />}
-    </RecordLoader>
+    </EditedRecordLoader>
   );
 }

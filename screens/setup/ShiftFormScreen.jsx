@@ -5,7 +5,7 @@ import { FormTextField } from '../../components/common/form/FormTextField.jsx';
 import { NoticeBanner } from '../../components/common/NoticeBanner.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { ArchiveRow } from '../../components/setup/ArchiveRow.jsx';
-import { RecordLoader } from '../../components/setup/RecordLoader.jsx';
+import { EditedRecordLoader } from '../../components/setup/EditedRecordLoader.jsx';
 import { FieldCard, FieldRow, SetupForm } from '../../components/setup/SetupForm.jsx';
 import { WeekdaysField } from '../../components/setup/WeekdaysField.jsx';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -86,6 +86,8 @@ function ShiftForm({ shift }) {
 
 export function ShiftFormScreen() {
   return (
-    <RecordLoader collectionName="shifts">{(shift) => <ShiftForm shift={shift} />}</RecordLoader>
+    <EditedRecordLoader collectionName="shifts">
+      {(shift) => <ShiftForm shift={shift} />}
+    </EditedRecordLoader>
   );
 }

@@ -4,7 +4,7 @@ import { ListRow } from '../../components/common/ListRow.jsx';
 import { NoticeBanner } from '../../components/common/NoticeBanner.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { ConfirmedActionRow } from '../../components/setup/ConfirmedActionRow.jsx';
-import { RecordLoader } from '../../components/setup/RecordLoader.jsx';
+import { EditedRecordLoader } from '../../components/setup/EditedRecordLoader.jsx';
 import { FieldCard, SetupForm } from '../../components/setup/SetupForm.jsx';
 import { StaffProfileFields } from '../../components/setup/StaffProfileFields.jsx';
 import { useMessageText } from '../../hooks/common/useMessageText.js';
@@ -75,8 +75,8 @@ function StaffUserForm({ staffUser }) {
 
 export function StaffUserFormScreen() {
   return (
-    <RecordLoader collectionName="staffUsers">
+    <EditedRecordLoader collectionName="staffUsers">
       {(staffUser) => <StaffUserForm staffUser={staffUser} />}
-    </RecordLoader>
+    </EditedRecordLoader>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormDateField } from '../../components/common/form/FormDateTimeFields.jsx';
 import { FormTextField } from '../../components/common/form/FormTextField.jsx';
 import { NoticeBanner } from '../../components/common/NoticeBanner.jsx';
-import { RecordLoader } from '../../components/setup/RecordLoader.jsx';
+import { EditedRecordLoader } from '../../components/setup/EditedRecordLoader.jsx';
 import { FieldCard, SetupForm } from '../../components/setup/SetupForm.jsx';
 import { WorkOrderDetails } from '../../components/setup/WorkOrderDetails.jsx';
 import { getNextCardValues } from '../../hooks/setup/useJobCardForm.js';
@@ -63,8 +63,8 @@ function WorkOrderForm({ workOrder }) {
 
 export function WorkOrderFormScreen() {
   return (
-    <RecordLoader collectionName="workOrders">
+    <EditedRecordLoader collectionName="workOrders">
       {(workOrder) => <WorkOrderForm workOrder={workOrder} />}
-    </RecordLoader>
+    </EditedRecordLoader>
   );
 }

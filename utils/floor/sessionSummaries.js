@@ -2,11 +2,10 @@ import {
   getLastActivityAt,
   getSessionEndAt,
   groupByKey,
+  isNotVoided,
   sumBy,
   sumEntryQuantities,
 } from '@shiftmark/domain';
-
-const isNotVoided = (record) => record.status !== 'voided';
 
 /**
  * Totals one session without its voided records: `durationMs`, `stopDurations`, and `cards` of

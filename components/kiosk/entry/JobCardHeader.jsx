@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
-import { joinDetails, useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
 import { selectMachine } from '../../../redux/kiosk/index.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';
 import { JobCardCount, JobCardProgressBar } from '../JobCardProgress.jsx';
@@ -37,7 +38,7 @@ export function JobCardHeader({ jobCard }) {
             {jobCard.operation}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {joinDetails([describeStep(jobCard), jobCard.product])}
+            {joinTextParts([describeStep(jobCard), jobCard.product])}
           </AppText>
         </View>
         <View style={styles.totals}>

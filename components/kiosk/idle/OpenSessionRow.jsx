@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
-import { joinDetails, useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
 import {
   selectActiveJobCard,
   selectOpenSession,
   selectSessionOperator,
 } from '../../../redux/kiosk/index.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { InitialsAvatar } from '../../common/InitialsAvatar.jsx';
 
@@ -32,7 +33,7 @@ export function OpenSessionRow() {
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {jobCard
-            ? joinDetails([describeJobCard(jobCard), describeProgress(jobCard)])
+            ? joinTextParts([describeJobCard(jobCard), describeProgress(jobCard)])
             : t('idle.noActiveCard')}
         </AppText>
       </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';
 import { InitialsAvatar } from '../../common/InitialsAvatar.jsx';
@@ -8,7 +9,7 @@ import { TonePill } from '../../common/TonePill.jsx';
 
 export function ProfileCard({ user, plantName }) {
   const { t } = useTranslation();
-  const roleLabel = [t(`roles.${user.role}`), plantName].filter(Boolean).join(' · ');
+  const roleLabel = joinTextParts([t(`roles.${user.role}`), plantName]);
   return (
     <Card style={styles.card}>
       <InitialsAvatar name={user.display_name} size={72} />

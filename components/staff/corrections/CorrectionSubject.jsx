@@ -3,7 +3,7 @@ import {
   useRecordTexts,
 } from '../../../hooks/staff/records/useRecordTexts.js';
 import { useReviewTexts } from '../../../hooks/staff/review/useReviewTexts.js';
-import { getJobCardTitle, joinTextParts } from '../../../utils/floor/textParts.js';
+import { getJobCardTitle, joinTextParts } from '../../../utils/textParts.js';
 import { Card } from '../../common/Card.jsx';
 import { IconChip } from '../../common/IconChip.jsx';
 import { RecordHeading } from '../records/RecordHeading.jsx';

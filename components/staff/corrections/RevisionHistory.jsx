@@ -8,7 +8,7 @@ import {
   useRecordTexts,
 } from '../../../hooks/staff/records/useRecordTexts.js';
 import { listRevisionChanges } from '../../../utils/floor/revisionHistory.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { RowGroup } from '../../common/RowGroup.jsx';

@@ -6,7 +6,7 @@ import {
   useRecentTimeFormatter,
   useRecordTexts,
 } from '../../../hooks/staff/records/useRecordTexts.js';
-import { getJobCardTitle, joinSpokenParts, joinTextParts } from '../../../utils/floor/textParts.js';
+import { getJobCardTitle, joinSpokenParts, joinTextParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { ProgressBar } from '../../common/ProgressBar.jsx';
 import { TouchSurface } from '../../common/TouchSurface.jsx';

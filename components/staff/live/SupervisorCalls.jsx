@@ -8,7 +8,7 @@ import {
 } from '../../../hooks/staff/live/useSupervisorCalls.js';
 import { useCanSupervise } from '../../../hooks/staff/records/useCanSupervise.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { AppButton } from '../../common/AppButton.jsx';
 import { IconButton } from '../../common/IconButton.jsx';
 import { NoticeBanner } from '../../common/NoticeBanner.jsx';

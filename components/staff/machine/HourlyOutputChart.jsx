@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
-import { joinSpokenParts } from '../../../utils/floor/textParts.js';
+import { joinSpokenParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { DirectionalView } from '../../common/DirectionalView.jsx';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { EmptyState } from '../../common/EmptyState.jsx';
 import { QueryStateView } from '../../common/QueryStateView.jsx';
 import { SegmentedTabs } from '../../common/SegmentedTabs.jsx';

@@ -4,7 +4,7 @@ import { SPACE } from '../../../constants/theme.js';
 import { useCorrectionActions } from '../../../hooks/staff/corrections/useCorrectionActions.js';
 import { useOpenRecord } from '../../../hooks/staff/records/useOpenRecord.js';
 import { useLastSeenText, useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
-import { getJobCardTitle } from '../../../utils/floor/textParts.js';
+import { getJobCardTitle } from '../../../utils/textParts.js';
 import { AppButton } from '../../common/AppButton.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';

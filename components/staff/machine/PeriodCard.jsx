@@ -4,7 +4,7 @@ import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { usePeriodOutput } from '../../../hooks/staff/machine/usePeriodOutput.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';
 import { IconButton } from '../../common/IconButton.jsx';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TimezoneContext, useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useServices } from '../../../hooks/common/useServices.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
-import { joinSpokenParts } from '../../../utils/floor/textParts.js';
+import { joinSpokenParts } from '../../../utils/textParts.js';
 import { InitialsAvatar } from '../../common/InitialsAvatar.jsx';
 import { ListRow } from '../../common/ListRow.jsx';
 import { TonePill } from '../../common/TonePill.jsx';

@@ -3,7 +3,7 @@ import { useServices } from '../../../hooks/common/useServices.js';
 import { useJobCardTitles } from '../../../hooks/staff/records/useJobCardTitle.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
 import { summarizeSession } from '../../../utils/floor/sessionSummaries.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { RecordRow } from '../records/RecordRow.jsx';
 
 /** One session of a work history: its machine, times, check-in method, cards and downtime. */

@@ -4,7 +4,7 @@ import { useNow } from '../../../hooks/common/useNow.js';
 import { useJobCardTitle } from '../../../hooks/staff/records/useJobCardTitle.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
 import { usePlantData } from '../../../hooks/staff/usePlantData.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { RecordRow } from './RecordRow.jsx';
 
 /** Returns the `icon` and `tone` of a downtime event. */

@@ -6,7 +6,7 @@ import { useTheme } from '../../../hooks/common/useTheme.js';
 import { useJobCardTitle } from '../../../hooks/staff/records/useJobCardTitle.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
 import { getOriginalQuantities } from '../../../utils/floor/revisionHistory.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { resolveColor } from '../../common/AppText.jsx';
 import { QUANTITY_COLORS } from './QuantityFigures.jsx';
 import { RecordRow } from './RecordRow.jsx';

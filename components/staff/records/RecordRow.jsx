@@ -5,7 +5,7 @@ import { SPACE } from '../../../constants/theme.js';
 import { useCorrectionActions } from '../../../hooks/staff/corrections/useCorrectionActions.js';
 import { useOpenRecord } from '../../../hooks/staff/records/useOpenRecord.js';
 import { isRecordEdited } from '../../../utils/floor/revisionHistory.js';
-import { joinSpokenParts } from '../../../utils/floor/textParts.js';
+import { joinSpokenParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { IconChip } from '../../common/IconChip.jsx';
 import { TonePill } from '../../common/TonePill.jsx';

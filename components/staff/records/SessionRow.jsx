@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@shiftmark/domain';
 import { useNow } from '../../../hooks/common/useNow.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { RecordRow } from './RecordRow.jsx';
 
 export function SessionRow({ record: session }) {

@@ -25,3 +25,9 @@ export function splitIntoChunks(items, chunkSize) {
   }
   return chunks;
 }
+
+/** Orders strings by code unit, which is the same on every runtime. */
+export function compareText(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -14,3 +14,8 @@ export function toRecord(snapshot) {
   }
   return record;
 }
+
+/** A voided entry or downtime event stays stored, and counts nowhere. */
+export function isNotVoided(record) {
+  return record.status !== 'voided';
+}

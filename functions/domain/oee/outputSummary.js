@@ -1,4 +1,4 @@
-import { groupByKey, SECOND_MS, sumBy } from '../common/index.js';
+import { groupByKey, isNotVoided, SECOND_MS, sumBy } from '../common/index.js';
 import { DEFECT_FIELDS, getDefectReasonIds, sumEntryQuantities } from '../records/index.js';
 import { findWindowAt, getWindowKey } from './reportWindows.js';
 
@@ -32,9 +32,8 @@ function sumDefectsByReason(entries) {
  * has any to `{ operator_id, good, rejected, rework, scrap, ideal_ms, defects }` for each operator.
  */
 export function summarizeOutputByWindow({ entries, windows }) {
-  const entriesByWindow = groupByKey(
-    entries.filter((entry) => entry.status !== 'voided'),
-    (entry) => findWindowAt(windows, entry.recorded_at),
+  const entriesByWindow = groupByKey(entries.filter(isNotVoided), (entry) =>
+    findWindowAt(windows, entry.recorded_at),
   );
   entriesByWindow.delete(undefined);
 

@@ -1,5 +1,5 @@
 // A span is the time of a session, a downtime event or a run interval, with what OEE needs of it.
-import { DAY_MS, groupByKey, MINUTE_MS, sumBy } from '../common/index.js';
+import { DAY_MS, groupByKey, isNotVoided, MINUTE_MS, sumBy } from '../common/index.js';
 import { getLastActivityAt, getSessionEndAt } from '../time/index.js';
 import { getWindowBounds, getWindowKey } from './reportWindows.js';
 
@@ -30,16 +30,14 @@ export function toSessionSpans({ sessions, entries, downtimeEvents, now }) {
 }
 
 export function toDowntimeSpans(downtimeEvents, now) {
-  return downtimeEvents
-    .filter((event) => event.status !== 'voided')
-    .map((event) => ({
-      kind: event.source === 'signal' ? 'signal_downtime' : 'operator_downtime',
-      machine_id: event.machine_id,
-      start_at: event.start_at,
-      end_at: event.end_at ?? now,
-      reason_id: event.reason_id ?? null,
-      planned: Boolean(event.planned) && event.reason_id !== null,
-    }));
+  return downtimeEvents.filter(isNotVoided).map((event) => ({
+    kind: event.source === 'signal' ? 'signal_downtime' : 'operator_downtime',
+    machine_id: event.machine_id,
+    start_at: event.start_at,
+    end_at: event.end_at ?? now,
+    reason_id: event.reason_id ?? null,
+    planned: Boolean(event.planned) && event.reason_id !== null,
+  }));
 }
 
 export function toRunSpans(runIntervals, now) {

@@ -1,8 +1,7 @@
-import { groupByKey, MINUTE_MS, sumBy } from '../common/index.js';
+import { compareText, groupByKey, MINUTE_MS, sumBy } from '../common/index.js';
 import { getBreakInterval } from '../time/index.js';
 import { absorbNegativeValues, apportionTotal } from './apportionment.js';
 
-const compareText = (first, second) => Number(first > second) - Number(first < second);
 const sumDurations = (slices) => sumBy(slices, (slice) => slice.durationMs);
 
 /** Of overlapping sessions, the later check-in has the machine. */

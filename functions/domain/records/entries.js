@@ -3,6 +3,7 @@ import {
   createMessage,
   documentId,
   integerBetween,
+  isNotVoided,
   MINUTE_MS,
   nullWhenEmpty,
   optionalText,
@@ -101,7 +102,7 @@ export function toEntryValues(entry) {
 
 /** Returns `{ good, rejected, rework, scrap }` over the entries that are not voided. */
 export function sumEntryQuantities(entries) {
-  const validEntries = entries.filter((entry) => entry.status !== 'voided');
+  const validEntries = entries.filter(isNotVoided);
   return Object.fromEntries(
     QUANTITY_FIELDS.map((field) => [field, sumBy(validEntries, (entry) => entry[field])]),
   );

@@ -1,3 +1,5 @@
+import { compareText } from '../common/index.js';
+
 export const OPEN_CARD_STATUSES = ['pending', 'active', 'paused'];
 
 const OVER_PLAN_LIMIT_PERCENT = 110;
@@ -48,11 +50,6 @@ export function filterJobCards(jobCards, { filters, ...context }) {
   return jobCards.filter(
     (card) => isJobCardOpen(card) && filters.some((name) => CARD_FILTERS[name](card, context)),
   );
-}
-
-function compareText(first, second) {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }
 
 /** Returns a sorted copy: active, paused, then by due date (none last) and `seq`. */

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../common/index.js';
 export const MACHINE_STATUSES = ['running', 'idle', 'down', 'offline'];
 export const OFFLINE_AFTER_MS = 3 * MINUTE_MS;
 
-const STATUS_BY_SIGNAL_STATE = { run: 'running', idle: 'idle', down: 'down' };
+export const STATUS_BY_SIGNAL_STATE = { run: 'running', idle: 'idle', down: 'down' };
 
 /** `signal` is the machine's latest signal. Every argument but `now` may be null. */
 export function deriveMachineStatus({ signal, openSession, openDowntime, kioskSeenAt, now }) {

@@ -1,3 +1,5 @@
+import { isNotVoided } from '../common/index.js';
+
 const NO_EXPLANATION = { reason_id: null, planned: false };
 
 const getEndAt = (event) => event.end_at ?? Infinity;
@@ -68,7 +70,7 @@ export function affectsDowntime(signalWindow) {
  */
 export function planSignalDowntime(downtimeEvents, signalWindow) {
   const storedEvents = downtimeEvents.filter(
-    (event) => event.status !== 'voided' || event.end_at !== null,
+    (event) => isNotVoided(event) || event.end_at !== null,
   );
   const events = storedEvents.map((event) => ({ ...event }));
   for (const signal of signalWindow.added) {

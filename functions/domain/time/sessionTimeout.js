@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../common/index.js';
+import { HOUR_MS, isNotVoided } from '../common/index.js';
 
 export const SESSION_TIMEOUT_MS = 13 * HOUR_MS;
 
@@ -8,7 +8,7 @@ export const SESSION_TIMEOUT_MS = 13 * HOUR_MS;
  * caused, since nobody was at the machine for it.
  */
 export function getLastActivityAt({ session, entries = [], downtimeEvents = [] }) {
-  const isActivity = (record) => record.session_id === session.id && record.status !== 'voided';
+  const isActivity = (record) => record.session_id === session.id && isNotVoided(record);
   const closedAt = session.check_out_at ?? Infinity;
   const getDowntimeActivityAt = (event) =>
     (event.end_at ?? Infinity) < closedAt ? event.end_at : event.start_at;

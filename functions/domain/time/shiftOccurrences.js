@@ -98,23 +98,12 @@ export function resolveShiftFields({ shifts, timezone, timestamp }) {
   };
 }
 
-function listNearbyOccurrences({ shifts, timezone, timestamp }, daysBefore, daysAfter) {
-  const date = toLocalDate(timestamp, timezone);
-  const fromDate = addDaysToDate(date, -daysBefore);
-  const toDate = addDaysToDate(date, daysAfter);
-  return listShiftOccurrences({ shifts, timezone, fromDate, toDate });
-}
-
 /** Returns the occurrence in progress at `timestamp`, else the last of the past week, or null. */
 export function findLatestOccurrence({ shifts, timezone, timestamp }) {
-  const occurrences = listNearbyOccurrences({ shifts, timezone, timestamp }, SEARCH_DAY_COUNT, 0);
+  const toDate = toLocalDate(timestamp, timezone);
+  const fromDate = addDaysToDate(toDate, -SEARCH_DAY_COUNT);
+  const occurrences = listShiftOccurrences({ shifts, timezone, fromDate, toDate });
   return occurrences.filter((occurrence) => occurrence.start_at <= timestamp).pop() ?? null;
-}
-
-/** Returns the first occurrence that starts in the week after `timestamp`, or null. */
-export function findNextOccurrence({ shifts, timezone, timestamp }) {
-  const occurrences = listNearbyOccurrences({ shifts, timezone, timestamp }, 0, SEARCH_DAY_COUNT);
-  return occurrences.find((occurrence) => occurrence.start_at > timestamp) ?? null;
 }
 
 /** Returns the `{ start_at, end_at }` of a listed occurrence's fixed break, or null. */

@@ -1,4 +1,4 @@
-import { HOUR_MS, sumBy } from '../common/index.js';
+import { HOUR_MS, isNotVoided, sumBy } from '../common/index.js';
 
 const MAX_BUCKET_COUNT = 12;
 
@@ -9,7 +9,7 @@ const MAX_BUCKET_COUNT = 12;
 export function buildHourlyOutput({ startAt, endAt, entries }) {
   const bucketHours = Math.max(1, Math.round((endAt - startAt) / HOUR_MS / MAX_BUCKET_COUNT));
   const bucketMs = bucketHours * HOUR_MS;
-  const validEntries = entries.filter((entry) => entry.status !== 'voided');
+  const validEntries = entries.filter(isNotVoided);
 
   return Array.from({ length: Math.ceil((endAt - startAt) / bucketMs) }, (_, index) => {
     const bucketStartAt = startAt + index * bucketMs;

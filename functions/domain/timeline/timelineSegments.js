@@ -1,3 +1,5 @@
+import { isNotVoided } from '../common/index.js';
+
 /** Returns the part of each record's span inside `range`. A null end is the end of `range`. */
 function clipIntervals(records, range) {
   return records
@@ -11,7 +13,7 @@ function clipIntervals(records, range) {
 
 /** Returns `{ state, start_at, end_at }` intervals. Where they overlap, the first one applies. */
 function listStateIntervals({ range, sessions, downtimeEvents, runIntervals }) {
-  const validEvents = downtimeEvents.filter((event) => event.status !== 'voided');
+  const validEvents = downtimeEvents.filter(isNotVoided);
   const stops = clipIntervals(
     [
       ...validEvents.filter((event) => event.source !== 'signal'),

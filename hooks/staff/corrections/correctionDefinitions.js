@@ -5,6 +5,7 @@ import {
   editEntrySchema,
   endDowntimeSchema,
   explainDowntimeSchema,
+  isNotVoided,
   reopenJobCardSchema,
   retimeDowntimeSchema,
   retimeSessionSchema,
@@ -14,7 +15,6 @@ import {
 } from '@shiftmark/domain';
 import { getReviewSubject } from '../../../utils/floor/reviewSubjects.js';
 
-const isNotVoided = (record) => record.status !== 'voided';
 const isUnresolved = (reviewItem) => reviewItem.status === 'open';
 
 /**

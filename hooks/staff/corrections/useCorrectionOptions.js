@@ -1,7 +1,7 @@
 import { sortJobCards } from '@shiftmark/domain';
 import { useMemo } from 'react';
 import { OPEN_JOB_CARDS_QUERY } from '../../../services/api/queries/floorQueries.js';
-import { getJobCardTitle } from '../../../utils/floor/textParts.js';
+import { getJobCardTitle } from '../../../utils/textParts.js';
 import { sortByText } from '../../../utils/textSorting.js';
 import { useLiveQuery } from '../useLiveQuery.js';
 import { usePlantData } from '../usePlantData.js';

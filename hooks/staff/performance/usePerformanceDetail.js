@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { GROUPING_FIELDS } from '@shiftmark/domain';
 import { useState } from 'react';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { useComparedReport } from './useComparedReport.js';
 import { useReportNames } from './useReportNames.js';
 
@@ -24,7 +25,7 @@ export function usePerformanceDetail() {
 
   return {
     title: names.getGroupName(parentRequest.groupBy, rowId),
-    subtitle: [names.getPeriodName(request), ...otherFilterNames].join(' · '),
+    subtitle: joinTextParts([names.getPeriodName(request), ...otherFilterNames]),
     query: useComparedReport(request),
     groupings,
     groupBy,

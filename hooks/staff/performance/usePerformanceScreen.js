@@ -1,5 +1,6 @@
 import { MINUTE_MS, resolvePresetPeriod } from '@shiftmark/domain';
 import { useState } from 'react';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { useNow } from '../../common/useNow.js';
 import { useComparedReport } from './useComparedReport.js';
 import { useReportNames } from './useReportNames.js';
@@ -27,7 +28,7 @@ export function usePerformanceScreen() {
   return {
     request,
     query: useComparedReport(request),
-    subtitle: [shiftName, names.getPeriodName(request)].filter(Boolean).join(' · '),
+    subtitle: joinTextParts([shiftName, names.getPeriodName(request)]),
     preset: choice.preset,
     today: resolvePreset('today').toDate,
     filters,

@@ -3,7 +3,7 @@ import { useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { fetchQuery } from '../../../services/api/firestoreReads.js';
 import { createJobCardQuery } from '../../../services/api/queries/floorQueries.js';
-import { getJobCardTitle } from '../../../utils/floor/textParts.js';
+import { getJobCardTitle } from '../../../utils/textParts.js';
 import { useServices } from '../../common/useServices.js';
 import { useStaffUser } from '../useStaffUser.js';
 import { getOfflineRetryInterval } from './offlineRetry.js';

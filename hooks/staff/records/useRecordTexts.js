@@ -1,7 +1,8 @@
 import { MINUTE_MS, QUANTITY_FIELDS, SECOND_MS, toLocalDate } from '@shiftmark/domain';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { formatShiftTitle } from '../../../utils/shiftTitle.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { TimezoneContext, useFormatters } from '../../common/useFormatters.js';
 import { useServices } from '../../common/useServices.js';
 import { usePlantData } from '../usePlantData.js';
@@ -50,8 +51,7 @@ export function useRecordTexts() {
       durationMs < MINUTE_MS
         ? t('seconds', { seconds: Math.max(0, Math.floor(durationMs / SECOND_MS)) })
         : formatDuration(durationMs),
-    getShiftTitle: (id) =>
-      shiftsById[id] ? t('shiftTitle', { name: shiftsById[id].name }) : t('outsideShifts'),
+    getShiftTitle: (id) => formatShiftTitle(t, shiftsById[id]),
     getReasonLabel: (id) => reasonsById[id]?.label ?? t('unexplained'),
     listQuantityTexts,
     getQuantitiesText: (quantities) =>

@@ -1,7 +1,7 @@
 import { OPERATION_TYPES } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { getReviewSubject } from '../../../utils/floor/reviewSubjects.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { useRecentTimeFormatter, useRecordTexts } from '../records/useRecordTexts.js';
 
 const ICONS_BY_TYPE_PREFIX = {

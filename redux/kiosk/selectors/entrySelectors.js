@@ -1,5 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { QUANTITY_FIELDS, sumBy, sumEntryQuantities, UNDO_WINDOW_MS } from '@shiftmark/domain';
+import {
+  isNotVoided,
+  QUANTITY_FIELDS,
+  sumBy,
+  sumEntryQuantities,
+  UNDO_WINDOW_MS,
+} from '@shiftmark/domain';
 import { EMPTY_DRAFT_VALUES } from '../slices/entryDraftSlice.js';
 import { selectMachine } from './cacheSelectors.js';
 import { selectOpenSession, selectProjection } from './projectionSelectors.js';
@@ -23,8 +29,7 @@ const isOnActiveCard = (entry, session) =>
 export const selectLastEntry = createSelector(
   [selectProjection, selectOpenSession],
   ({ entries }, session) =>
-    entries.findLast((entry) => isOnActiveCard(entry, session) && entry.status !== 'voided') ??
-    null,
+    entries.findLast((entry) => isOnActiveCard(entry, session) && isNotVoided(entry)) ?? null,
 );
 
 /** The session's very last entry on its card, voided or not. */

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isNotVoided } from '@shiftmark/domain';
 import { projectOperations } from '../../../services/kiosk/projection.js';
 import { createServerView } from '../../../services/kiosk/serverView.js';
 import { selectPairing, selectSources } from './cacheSelectors.js';
@@ -13,7 +14,6 @@ export const selectProjection = createSelector(
 );
 
 const selectMachineId = (state) => selectPairing(state)?.machine_id;
-const isNotVoided = (record) => record.status !== 'voided';
 
 /** The open sessions of the whole plant. */
 export const selectPlantOpenSessions = createSelector(selectProjection, ({ sessions }) =>

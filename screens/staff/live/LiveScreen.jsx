@@ -11,7 +11,7 @@ import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useBoardLayout } from '../../../hooks/staff/live/useBoardLayout.js';
 import { useLiveBoard } from '../../../hooks/staff/live/useLiveBoard.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 
 export function LiveScreen() {
   const { t } = useTranslation('floor');

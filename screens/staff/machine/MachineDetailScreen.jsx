@@ -9,7 +9,7 @@ import { PeriodCard } from '../../../components/staff/machine/PeriodCard.jsx';
 import { SPACE } from '../../../constants/theme.js';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useMachineDetail } from '../../../hooks/staff/machine/useMachineDetail.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 
 const MIN_TWO_COLUMN_WIDTH = 840;
 const MAX_TWO_COLUMN_WIDTH = 1200;

@@ -10,7 +10,7 @@ import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useDateRange } from '../../../hooks/staff/operators/useDateRange.js';
 import { useWorkHistory } from '../../../hooks/staff/operators/useWorkHistory.js';
 import { usePlantData } from '../../../hooks/staff/usePlantData.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 
 export function OperatorHistoryScreen({ route }) {
   const { t } = useTranslation('floor');

@@ -9,7 +9,7 @@ import { RecordHeading } from '../../../components/staff/records/RecordHeading.j
 import { RecordLoader } from '../../../components/staff/records/RecordLoader.jsx';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
-import { getJobCardTitle } from '../../../utils/floor/textParts.js';
+import { getJobCardTitle } from '../../../utils/textParts.js';
 
 const STATUS_TONES = {
   pending: 'neutral',

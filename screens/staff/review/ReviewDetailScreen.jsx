@@ -8,7 +8,7 @@ import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useRecordFacts } from '../../../hooks/staff/records/useRecordFacts.js';
 import { useReviewTexts } from '../../../hooks/staff/review/useReviewTexts.js';
 import { getReviewSubject } from '../../../utils/floor/reviewSubjects.js';
-import { joinTextParts } from '../../../utils/floor/textParts.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 
 function ReviewStatusNotice({ reviewItem }) {
   const { t } = useTranslation('floor');
