@@ -3,10 +3,10 @@ import { PlantDataContext, usePlantDataSubscription } from '../../hooks/staff/us
 import { BrandedPage } from '../auth/BrandedPage.jsx';
 import { QueryStateView } from '../common/QueryStateView.jsx';
 
-/** Shows `children` once the plant's own document has loaded, so `plant` is never null in them. */
+/** Shows `children` once the plant and its master data have loaded, so every id has its name. */
 export function PlantDataProvider({ children }) {
   const plantData = usePlantDataSubscription();
-  if (!plantData.plant) {
+  if (plantData.status !== 'ready') {
     return (
       <BrandedPage>
         <QueryStateView query={plantData} />

@@ -1,4 +1,6 @@
+import { DAY_MS } from '@shiftmark/domain';
 import { fireEvent } from '@testing-library/react-native';
+import { createFaceEngine } from '../../../services/face/createFaceEngine.js';
 import {
   addEnrolledColleague,
   createEnrolledPlant,
@@ -8,6 +10,7 @@ import {
   tapControl,
 } from '../../../test-utils/kioskDriver.js';
 import { renderKioskApp } from '../../../test-utils/renderApp.jsx';
+import { createTestDevice } from '../../../test-utils/testDevice.jsx';
 import { createWorkingPlant } from '../../../test-utils/testPlant.js';
 import { waitUntil } from '../../../test-utils/waitUntil.js';
 
@@ -107,4 +110,29 @@ test('a plant without templates says that nobody is enrolled', async () => {
   await presentFace(app);
 
   expect(await app.findByText('Nobody is enrolled yet')).toBeOnTheScreen();
+});
+
+test('models that fail to load offer a retry and a supervisor check-in', async () => {
+  const faceEngine = createFaceEngine(() => Promise.reject(new Error('Model file is unreadable.')));
+  const device = await createTestDevice({ faceEngine });
+  const app = await renderKioskApp(await createEnrolledPlant(), { device });
+
+  await presentFace(app);
+
+  await app.findByText('Face check isn’t working');
+  expect(app.getByLabelText('Supervisor check-in')).toBeEnabled();
+});
+
+test('after 30 days offline the kiosk says why it has no faces', async () => {
+  const app = await renderKioskApp(await createEnrolledPlant());
+  await presentFace(app, null);
+  await app.findByText('No face in view');
+  await tapControl(app, 'Cancel');
+
+  app.device.setOnline(false);
+  app.services.clock.advance(31 * DAY_MS);
+  app.services.appState.emit(true);
+  await presentFace(app);
+
+  expect(await app.findByText('Offline for too long')).toBeOnTheScreen();
 });

@@ -58,17 +58,23 @@ export function WorkActionBar({ actions = [] }) {
   const { downtime } = useOpenDowntime();
   const { fontScale } = useWindowDimensions();
   const isCrowded = isCompact && actions.length > 0 && (downtime !== null || fontScale > 1);
+  const showsIcons = !(isCrowded && fontScale > 1);
 
   return (
     <View style={styles.bar}>
       <DowntimeButtons />
       {actions.map((action) => (
-        <AppButton key={action.label} variant="secondary" {...action} />
+        <AppButton
+          key={action.label}
+          variant="secondary"
+          {...action}
+          icon={showsIcons ? action.icon : null}
+        />
       ))}
       <CallSupervisorButton isIconOnly={isCrowded} />
       <AppButton
         variant="secondary"
-        icon="log-out-outline"
+        icon={showsIcons ? 'log-out-outline' : null}
         label={t('checkOut.action')}
         onPress={() => navigation.navigate(KIOSK_ROUTES.checkOut)}
         style={styles.checkOut}

@@ -1,5 +1,7 @@
+import { DAY_MS } from '@shiftmark/domain';
+import { MODEL_ROUTE } from '../../face/assetUrls.js';
 import { clickControl, waitForText } from '../sceneTools.js';
-import { toMinutesAgo } from './createKioskPlant.js';
+import { createKioskPlant, toMinutesAgo } from './createKioskPlant.js';
 import { callCamera, captureVariants, openKiosk, presentFace, typeDigits } from './kioskSteps.js';
 
 const CAMERA_PERMISSIONS = ['undetermined', 'denied', 'blocked'];
@@ -44,6 +46,57 @@ export const checkInScenes = {
     await presentFace(page, null);
     await waitForText(page, 'The camera isn’t working');
     await capture(page, 'camera-failed');
+  },
+
+  async modelFailure({ openApp, capture }) {
+    const { account } = await createKioskPlant();
+    const beforeLoad = (page) => page.route(`**${MODEL_ROUTE}*`, (route) => route.abort());
+    const page = await openApp({ account, beforeLoad });
+    await clickControl(page, /Tap to check in/);
+    await waitForText(page, 'Face check isn’t working');
+    await capture(page, 'face-model-failed');
+  },
+
+  async facesMissing({ openApp, capture }) {
+    const { account } = await createKioskPlant();
+    const heldRoutes = [];
+    const beforeLoad = (page) =>
+      page.route(/getKioskCredentials/, (route) => void heldRoutes.push(route));
+    const page = await openApp({ account, beforeLoad });
+    await clickControl(page, /Tap to check in/);
+    await waitForText(page, 'Getting ready');
+    await capture(page, 'face-loading');
+    await Promise.all(heldRoutes.map((route) => route.abort()));
+    await waitForText(page, 'Faces aren’t loaded');
+    await capture(page, 'face-unavailable');
+  },
+
+  async facesExpired({ openApp, capture }) {
+    const { page } = await openKiosk(openApp);
+    await presentFace(page, null);
+    await waitForText(page, 'No face in view');
+    await clickControl(page, 'Cancel');
+    await page.context().setOffline(true);
+    await page.evaluate((offsetMs) => {
+      globalThis.shiftmark.services.clock.now = () => Date.now() + offsetMs;
+    }, 31 * DAY_MS);
+    await presentFace(page, null);
+    await waitForText(page, 'Offline for too long');
+    await capture(page, 'face-expired');
+  },
+
+  async nothingSetUp({ openApp, capture }) {
+    const { plant, page } = await openKiosk(openApp);
+    for (const { id } of await plant.fetchRecords('reasons'))
+      await plant.updateRecord('reasons', id, { active: false });
+    for (const { id } of await plant.fetchRecords('jobCards'))
+      await plant.updateRecord('jobCards', id, { work_order_status: 'closed' });
+    await presentFace(page, 'face1');
+    await waitForText(page, 'No open job cards');
+    await capture(page, 'job-cards-none-open');
+    await clickControl(page, 'Downtime');
+    await waitForText(page, 'No downtime reasons yet');
+    await capture(page, 'downtime-no-reasons');
   },
 
   async handover({ openApp, capture }) {
