@@ -58,7 +58,9 @@ export async function sendItems(firebase, pairing, items) {
     const error = new Error(`An operation of [${items.map((item) => item.id)}] is malformed.`);
     throw Object.assign(error, { code: 'invalid-argument' });
   }
-  const paths = operations.flatMap((operation) => getOperationReadPaths(operation, machineId));
+  // Each read is a request, so a batch of entries reads no keys. Keys are create-only: if one
+  // exists, the rules refuse the whole batch, and its entries are then sent one by one.
+  const paths = operations.length === 1 ? getOperationReadPaths(operations[0], machineId) : [];
   const documents = await commitPlan(firebase, pairing, paths, (context) =>
     operations.flatMap((operation) => planOperationWrites(operation, context)),
   );
