@@ -10,11 +10,11 @@ import {
   selectSessionOperator,
   selectSessionSummary,
 } from '../../redux/kiosk/index.js';
+import { getFirstName } from '../../utils/personNames.js';
 import { useToast } from '../common/useToast.js';
 import { useKioskAction } from './useKioskAction.js';
 import { useMachineState } from './useMachineState.js';
 import { useOpenDowntime } from './useOpenDowntime.js';
-import { getFirstName } from './useRecordTexts.js';
 
 /** The session's summary. With an open downtime, `confirm` first asks whether it continues. */
 export function useCheckOut() {

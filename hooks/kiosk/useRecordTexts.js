@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { formatShiftTitle } from '../../utils/shiftTitle.js';
 import { joinTextParts } from '../../utils/textParts.js';
 
-export const getFirstName = (operator) => operator.full_name.trim().split(/\s+/)[0];
-
 /** Returns functions that name records in the operator's words. */
 export function useRecordTexts() {
   const { t } = useTranslation('kiosk');

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getFirstName } from '../../../hooks/kiosk/useRecordTexts.js';
+import { getFirstName } from '../../../utils/personNames.js';
 import { AppButton } from '../../common/AppButton.jsx';
 import { InitialsAvatar } from '../../common/InitialsAvatar.jsx';
 import { CallSupervisorButton } from '../CallSupervisorButton.jsx';
