@@ -41,7 +41,9 @@ export function createSceneTools({ browser, metroUrl, outputDirectory }) {
     page.setDefaultTimeout(30_000);
     page.on('pageerror', (error) => console.warn(`  page error: ${error.stack?.slice(0, 600)}`));
     page.on('console', (message) => {
-      const isLibraryLog = /Failed to load resource|@firebase|WebSocket|^(INFO|WARNING):/.test(message.text());
+      const isLibraryLog = /Failed to load resource|@firebase|WebSocket|^(INFO|WARNING):/.test(
+        message.text(),
+      );
       if (message.type() === 'error' && !isLibraryLog)
         console.warn(`  console: ${message.text().slice(0, 300)}`);
     });

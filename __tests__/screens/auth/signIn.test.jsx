@@ -102,7 +102,8 @@ test('"Forgot password?" sends a reset link', async () => {
   await app.press('Send link');
   await app.findByText('Check your email');
 
-  const { FIREBASE_AUTH_EMULATOR_HOST: host, GCLOUD_PROJECT: projectId } = process.env;
+  const host = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  const projectId = process.env.GCLOUD_PROJECT;
   const response = await fetch(`http://${host}/emulator/v1/projects/${projectId}/oobCodes`);
   expect((await response.json()).oobCodes).toContainEqual(
     expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }),
