@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
-import { groupByKey } from '@shiftmark/domain';
+import { groupByKey, sumBy } from '@shiftmark/domain';
+import { runTestCleanups } from '../test-utils/cleanups.js';
 import { runFaultSimulation } from '../test-utils/outbox/simulation/runFaultSimulation.js';
 import { ensureTestEmulators } from './lib/emulators.js';
 import { PrerequisiteError } from './lib/prerequisites.js';
@@ -10,6 +11,8 @@ const OPTIONS = {
   seed: { type: 'string', default: '1' },
   operations: { type: 'string', default: '10000' },
   faults: { type: 'string', default: '500' },
+  // The emulator slows with each record that a listener holds, so a long run uses several plants.
+  'operations-per-plant': { type: 'string', default: '1000' },
   'without-idempotency-check': { type: 'boolean', default: false },
 };
 
@@ -23,32 +26,46 @@ function formatCounts(names) {
   return groups.map(([name, group]) => `${name} ${group.length}`).join(', ') || 'none';
 }
 
-function printReport(report) {
-  console.log(`Faults: ${report.injectedFaults.length} (${formatCounts(report.injectedFaults)})`);
-  console.log(`Confirmed: ${report.confirmedCount}. Stored: ${report.storedCount}.`);
-  console.log(`In review: ${report.reviewCauses.length} (${formatCounts(report.reviewCauses)})`);
-  console.log(`Rows corrupted: ${report.corruptedCount}.`);
-  console.log(`Saved as the app was killed, and never confirmed: ${report.interruptedCount}.`);
-  console.log(`Violations: ${report.violations.length}`);
-  report.violations.slice(0, MAX_PRINTED_VIOLATIONS).forEach((text) => console.log(`  ${text}`));
+function printReports(reports) {
+  const collect = (name) => reports.flatMap((report) => report[name]);
+  const sum = (name) => sumBy(reports, (report) => report[name]);
+  const [faults, reviewCauses, violations] = ['injectedFaults', 'reviewCauses', 'violations'].map(
+    collect,
+  );
+  console.log(`Faults: ${faults.length} (${formatCounts(faults)})`);
+  console.log(`Confirmed: ${sum('confirmedCount')}. Stored: ${sum('storedCount')}.`);
+  console.log(`In review: ${reviewCauses.length} (${formatCounts(reviewCauses)})`);
+  console.log(`Rows corrupted: ${sum('corruptedCount')}.`);
+  console.log(`Saved as the app was killed, and never confirmed: ${sum('interruptedCount')}.`);
+  console.log(`Violations: ${violations.length}`);
+  violations.slice(0, MAX_PRINTED_VIOLATIONS).forEach((text) => console.log(`  ${text}`));
 }
 
 runScript(async ({ addCleanup }) => {
   const { values } = parseArgs({ options: OPTIONS });
   const operationCount = parseCount(values, 'operations');
   const faultCount = parseCount(values, 'faults');
+  const plantCount = Math.ceil(operationCount / parseCount(values, 'operations-per-plant'));
   await ensureTestEmulators({ addCleanup });
   // As in a release build, redux-persist then does not log each injected write failure.
   process.env.NODE_ENV = 'production';
 
-  const report = await runFaultSimulation({
-    seed: values.seed,
-    operationCount,
-    faultCount,
-    hasIdempotencyCheck: !values['without-idempotency-check'],
-    onProgress: (progress) =>
-      console.log(`${progress.operationCount} operations, ${progress.faultCount} faults`),
-  });
-  printReport(report);
-  return report.violations.length > 0 ? 1 : 0;
+  const reports = [];
+  for (let plantNumber = 1; plantNumber <= plantCount; plantNumber += 1) {
+    const report = await runFaultSimulation({
+      seed: `${values.seed}-${plantNumber}`,
+      operationCount: Math.ceil(operationCount / plantCount),
+      faultCount: Math.ceil(faultCount / plantCount),
+      hasIdempotencyCheck: !values['without-idempotency-check'],
+      onProgress: (progress) =>
+        console.log(
+          `Plant ${plantNumber} of ${plantCount}: ${progress.operationCount} operations, ${progress.faultCount} faults`,
+        ),
+    });
+    await runTestCleanups();
+    console.log(`Plant ${plantNumber} of ${plantCount}: ${report.violations.length} violations`);
+    reports.push(report);
+  }
+  printReports(reports);
+  return reports.some((report) => report.violations.length > 0) ? 1 : 0;
 });
