@@ -1,3 +1,4 @@
+import { getAdminSdk } from '../../../test-utils/adminSdk.js';
 import { createStaffAccount } from '../../../test-utils/testAccounts.js';
 import { createTestPlant } from '../../../test-utils/testPlant.js';
 import { clickControl, waitForText } from '../sceneTools.js';
@@ -40,6 +41,21 @@ export const scenes = {
     const page = await openApp({ account });
     await waitForText(page, 'Your access has ended');
     await capture(page, 'access-ended');
+  },
+
+  async noRole({ openApp, capture }) {
+    const customToken = await getAdminSdk().auth.createCustomToken('user-without-role');
+    const page = await openApp({ account: { customToken } });
+    await waitForText(page, 'No access yet');
+    await capture(page, 'no-access');
+  },
+
+  async unreachable({ openApp, capture }) {
+    const account = await createStaffAccount(await createTestPlant(), 'manager');
+    const beforeLoad = (page) => page.route(/Firestore\/Listen/, (route) => route.abort());
+    const page = await openApp({ account, beforeLoad });
+    await waitForText(page, /Can’t reach the server|taking too long/);
+    await capture(page, 'unreachable');
   },
 
   async account({ openApp, capture }) {

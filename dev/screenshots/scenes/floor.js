@@ -119,6 +119,35 @@ export const scenes = {
     await capture(page, 'retime-stop', SPANISH_SHOT);
   },
 
+  async shortCorrections({ openApp, capture }) {
+    const page = await openAs(openApp, await getBusyPlant());
+    async function captureForm(buttonName, name) {
+      await clickControl(page, buttonName);
+      await waitForText(page, 'Reason for the change');
+      await capture(page, name, PHONE);
+      await goBack(page);
+    }
+    await clickControl(page, /^CNC-04/);
+    await clickControl(page, /^Downtime ·/, 'tab');
+    await clickControl(page, /^Tool change/);
+    await captureForm('End stop', 'end-stop');
+    await captureForm('Void stop', 'void-stop');
+    await goBack(page);
+    await clickControl(page, /^Check-ins/, 'tab');
+    await clickControl(page, /^Priya Nair, Since/);
+    await captureForm('Check out', 'check-out');
+    await captureForm('Correct time', 'retime-session');
+    await goBack(page, 2);
+    await clickControl(page, /^Job cards/);
+    await clickControl(page, 'Recently finished', 'tab');
+    await clickControl(page, /^WO-1027/);
+    await captureForm('Reopen card', 'reopen-card');
+    await goBack(page, 2);
+    await clickControl(page, '2 items to review');
+    await clickControl(page, /^50 good/);
+    await captureForm('Discard', 'review-discard');
+  },
+
   async review({ openApp, capture }) {
     const page = await openAs(openApp, await getBusyPlant());
     await clickControl(page, '2 items to review');
