@@ -71,7 +71,7 @@ export const conditionScenes = {
     await page.evaluate(() => {
       globalThis.shiftmark.services.storage.getAllKeys = () => Promise.reject(new Error('EIO'));
     });
-    await dispatchAction(page, outboxLoaded({ items: [], unreadableCount: 0, isLoaded: false }));
+    await dispatchAction(page, outboxLoaded({ items: [], unreadableIds: [], isLoaded: false }));
     await capture(page, 'storage-unreadable');
   },
 
