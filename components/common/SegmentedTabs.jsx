@@ -24,7 +24,8 @@ export function SegmentedTabs({ options, value, onChange, style }) {
                 variant="caption"
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'text' : 'textSecondary'}
-                numberOfLines={2}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 centered
               >
                 {option.label}

@@ -5,7 +5,7 @@ import { AppText } from './AppText.jsx';
 export function StatFigure({ label, value, color, variant = 'figure', style }) {
   return (
     <View accessible aria-label={`${label} ${value}`} style={style}>
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
       <AppText variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>

@@ -26,7 +26,13 @@ function FactorBar({ field, ratio, previousRatio }) {
   return (
     <View>
       <View accessible aria-label={`${label} ${percent}`} style={styles.line}>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.fill}
+        >
           {label}
         </AppText>
         <AppText variant="label" tabular>

@@ -32,6 +32,7 @@ function SortHeader({ field, title, spokenName = title, variant, sort, onSort, s
         variant={variant}
         color={isActive ? 'brand' : 'textMuted'}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.1}
         style={styles.headerTitle}
       >
         {title}
