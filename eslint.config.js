@@ -56,7 +56,8 @@ export default [
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // Plain Node loads app modules in scripts and benchmarks, and needs their extensions.
       'import/extensions': ['error', 'ignorePackages'],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The plugin's graph precomputation repeats for each file, and takes most of the lint time.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       // The plugin's resolver does not read the `exports` field of these packages.
       'import/no-unresolved': [
