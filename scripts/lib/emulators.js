@@ -26,11 +26,15 @@ function writeEmulatorConfig(stackName, ports, host) {
   return configPath;
 }
 
-/** Points this process and its children at a stack's emulators, with the emulators' secrets. */
-export function setEmulatorEnvironment(stackName) {
+/** The Functions emulator reads this file as it starts its process. */
+function writeMissingSecrets() {
   if (!existsSync(SECRETS_PATH)) {
     writeFileSync(SECRETS_PATH, `FACE_TEMPLATE_SECRET=${randomBytes(32).toString('hex')}\n`);
   }
+}
+
+/** Points this process and its children at a stack's emulators, with the emulators' secrets. */
+export function setEmulatorEnvironment(stackName) {
   process.loadEnvFile(SECRETS_PATH);
 
   const ports = getStackPorts(stackName);
@@ -54,6 +58,7 @@ export async function startEmulators({ stackName, host = LOOPBACK_HOST, addClean
   await assertProgramRuns('java', '-version', 'Install Java 17 or later.');
   await assertProgramRuns('firebase', '--version', 'Run: npm install -g firebase-tools@14');
 
+  writeMissingSecrets();
   const emulators = await startBackgroundProcess({
     program: 'firebase',
     programArguments: [
