@@ -106,6 +106,7 @@ export async function startSyncedKiosk(plant, machineId = plant.machine.id) {
       selector(run.store.getState(), ...selectorArguments),
     subscribe: (listener) => run.store.subscribe(listener),
     flush: () => run.persistor.flush(),
+    stopSync: () => run.stopSync(),
     waitUntilSent: (options) => waitFor(selectIsSent, options),
     kill,
     restart,

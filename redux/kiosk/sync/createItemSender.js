@@ -24,6 +24,8 @@ export function createItemSender({ store, services, pairing, checkServer }) {
   let unbatchedIds = new Set();
   // Refused items that the review list refused too. They wait so that the rest can go.
   const postponedIds = new Set();
+  // Items that were denied once with no cause to be found.
+  const retriedIds = new Set();
 
   function changeItems(items, getChanges) {
     const changes = items.map((item, index) => [
@@ -45,7 +47,10 @@ export function createItemSender({ store, services, pairing, checkServer }) {
     const wasRepaired = selectPendingItems(store.getState())[0] !== item;
     if (wasRepaired) return;
     const changes = await diagnoseRefusal(firebase, pairing, item, getNow());
-    changeItems([item], () => changes);
+    // The server may have changed the lock between this transaction's read and its commit. The
+    // rules then deny a write that fresh reads would plan differently, so it gets a second try.
+    if (changes.review_cause === 'refused' && !retriedIds.has(item.id)) retriedIds.add(item.id);
+    else changeItems([item], () => changes);
   }
 
   async function sendBatch(items) {
