@@ -24,8 +24,13 @@ async function createManagedPlant() {
   return {
     ...plant,
     fetchReport,
+    // The rules require an entry's job card, and the card totals trigger depends on it.
     addMachineRecord: (collectionName, record) =>
-      plant.addRecord(collectionName, { ...record, machine_id: plant.machine.id }),
+      plant.addRecord(collectionName, {
+        ...record,
+        machine_id: plant.machine.id,
+        job_card_id: plant.jobCard.id,
+      }),
   };
 }
 
