@@ -17,7 +17,9 @@ export function queryValidEntries(plantRef, jobCardId) {
  * One aggregation costs a read for each 1,000 entries. It is skipped when the stored totals were
  * read after `committedAt`, the Timestamp of the entry's write, so a batch is summed once.
  */
-export function refreshCardTotals({ plantRef, jobCardId, committedAt }) {
+export async function refreshCardTotals({ plantRef, jobCardId, committedAt }) {
+  // Only an entry written past the rules lacks a card. Throwing would retry its trigger for days.
+  if (!jobCardId) return null;
   const cardRef = plantRef.collection('jobCards').doc(jobCardId);
   return plantRef.firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(cardRef);
