@@ -38,11 +38,11 @@ function printReports(reports) {
   console.log(`Rows corrupted: ${sum('corruptedCount')}.`);
   console.log(`Saved as the app was killed, and never confirmed: ${sum('interruptedCount')}.`);
   console.log(`Violations: ${violations.length}`);
-  violations.slice(0, MAX_PRINTED_VIOLATIONS).forEach((text) => console.log(`  ${text}`));
 }
 
 runScript(async ({ addCleanup }) => {
   const { values } = parseArgs({ options: OPTIONS });
+  const seed = parseCount(values, 'seed');
   const operationCount = parseCount(values, 'operations');
   const faultCount = parseCount(values, 'faults');
   const plantCount = Math.ceil(operationCount / parseCount(values, 'operations-per-plant'));
@@ -53,7 +53,7 @@ runScript(async ({ addCleanup }) => {
   const reports = [];
   for (let plantNumber = 1; plantNumber <= plantCount; plantNumber += 1) {
     const report = await runFaultSimulation({
-      seed: `${values.seed}-${plantNumber}`,
+      seed: (seed - 1) * plantCount + plantNumber,
       operationCount: Math.ceil(operationCount / plantCount),
       faultCount: Math.ceil(faultCount / plantCount),
       hasIdempotencyCheck: !values['without-idempotency-check'],
@@ -64,6 +64,7 @@ runScript(async ({ addCleanup }) => {
     });
     await runTestCleanups();
     console.log(`Plant ${plantNumber} of ${plantCount}: ${report.violations.length} violations`);
+    report.violations.slice(0, MAX_PRINTED_VIOLATIONS).forEach((text) => console.log(`  ${text}`));
     reports.push(report);
   }
   printReports(reports);

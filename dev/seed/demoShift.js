@@ -1,6 +1,6 @@
 import { findLatestOccurrence, MINUTE_MS, sumEntryQuantities } from '@shiftmark/domain';
 import { ENROLLED_SAMPLE_COUNT } from '../face/sampleFaces.js';
-import { createSeededRandom } from './history/seededRandom.js';
+import { createSeededRandom } from './seededRandom.js';
 import { simulateShift } from './history/simulateShift.js';
 
 const ENTRY_INTERVAL_MS = 25 * MINUTE_MS;

@@ -6,7 +6,7 @@ import {
   groupByKey,
   sumEntryQuantities,
 } from '@shiftmark/domain';
-import { createSeededRandom } from './seededRandom.js';
+import { createSeededRandom } from '../seededRandom.js';
 import { simulateShift } from './simulateShift.js';
 
 const OCCURRENCES_PER_JOB_CARD = 18;

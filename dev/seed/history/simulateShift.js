@@ -19,7 +19,7 @@ function drawStops({ random, profile, reasons, session }) {
   return Array.from({ length: STOP_SLOT_COUNT }, (_, index) => index)
     .filter(() => random.drawBoolean(profile.stopProbability))
     .map((slotIndex) => {
-      const reason = random.drawBoolean(0.08) ? undefined : random.drawItem(downtimeReasons);
+      const reason = random.drawBoolean(0.08) ? undefined : random.drawSkewedItem(downtimeReasons);
       const durationMs = slotMs * (0.04 + random.drawBetween(0, 0.7) ** 2);
       const startAt =
         session.check_in_at + slotIndex * slotMs + random.drawBetween(0, slotMs - durationMs);
@@ -37,9 +37,9 @@ function drawStops({ random, profile, reasons, session }) {
 }
 
 function drawEntryValues({ random, profile, reasons }, partCount) {
-  const values = { remarks: random.drawBoolean(0.04) ? random.drawItem(REMARKS) : '' };
+  const values = { remarks: random.drawBoolean(0.04) ? random.drawSkewedItem(REMARKS) : '' };
   for (const field of DEFECT_FIELDS) {
-    const reason = random.drawItem(
+    const reason = random.drawSkewedItem(
       reasons.filter(({ kind }) => kind === DEFECT_REASON_KINDS[field]),
     );
     const hasDefect = reason && random.drawBoolean(DEFECT_PROBABILITIES[field]);

@@ -8,6 +8,7 @@ import {
 import { checkOutOperator, editEntry, voidEntry } from '../../../functions/corrections/index.js';
 import { fetchRecords } from '../../../functions/lib/firestoreReads.js';
 import { createPairingCode, pairKiosk, unpairKiosk } from '../../../functions/pairing/index.js';
+import { cancelJobCard } from '../../../functions/setup/index.js';
 import { selectActiveJobCard, selectPendingItems } from '../../../redux/kiosk/index.js';
 import { ITEM_ROW_PREFIX } from '../../../services/outbox/outboxStorage.js';
 import { runCallableAs } from '../../testAccounts.js';
@@ -15,7 +16,7 @@ import { runCallableAs } from '../../testAccounts.js';
 // Each fault takes `(simulation, station)`, and returns false when it could not apply just now.
 
 const MAX_OUTAGE_STEPS = 120;
-const EXPECTED_CORRECTION_REFUSALS = ['aborted', 'failed-precondition'];
+const EXPECTED_REFUSAL_CODES = ['aborted', 'failed-precondition'];
 
 function scheduleRecovery({ random, stepIndex }, station, recover) {
   station.recoveries.push({
@@ -39,16 +40,21 @@ function failCommit(simulation, station, { onFault, ...fault }) {
   station.kiosk.failNextCommit({ ...fault, onFault: handleFault });
 }
 
-async function correctRecord({ supervisor }, callable, record, values) {
-  if (!record) return false;
-  const data = { id: record.id, revision_count: record.revisions.length, edit_reason: 'Recount' };
+/** Returns false when the server refuses because a kiosk changed the record first. */
+async function tryCallable(account, callable, data) {
   try {
-    await runCallableAs(supervisor, callable, { ...data, ...values });
+    await runCallableAs(account, callable, data);
     return true;
   } catch (error) {
-    if (!EXPECTED_CORRECTION_REFUSALS.includes(error.code)) throw error;
+    if (!EXPECTED_REFUSAL_CODES.includes(error.code)) throw error;
     return false;
   }
+}
+
+function correctRecord({ supervisor }, callable, record, values) {
+  if (!record) return false;
+  const data = { id: record.id, revision_count: record.revisions.length, edit_reason: 'Recount' };
+  return tryCallable(supervisor, callable, { ...data, ...values });
 }
 
 async function fetchLatestEntry({ plant }, { machineId }) {
@@ -101,7 +107,7 @@ export const FAULTS = {
   corruptRow({ random, ledger }, { kiosk, kill }) {
     const isConfirmedEntry = ({ id, operation }) =>
       operation.type === OPERATION_TYPES.entryRecorded && ledger.confirmed.has(id);
-    const item = random.pickItem(kiosk.select(selectPendingItems).filter(isConfirmedEntry));
+    const item = random.drawItem(kiosk.select(selectPendingItems).filter(isConfirmedEntry));
     if (!item) return false;
     kill();
     const text = kiosk.storage.rows.get(ITEM_ROW_PREFIX + item.id);
@@ -115,7 +121,7 @@ export const FAULTS = {
       !item.is_time_estimated && isPlausibleTime(item.operation.occurred_at, Date.now());
     if (!kiosk.select(selectPendingItems).every(isVerified)) return false;
     const offsets = [Date.UTC(2000, 0, 1) - Date.now(), -3 * HOUR_MS, 0, 3 * HOUR_MS];
-    kiosk.clock.offsetMs = random.pickItem(offsets);
+    kiosk.clock.offsetMs = random.drawItem(offsets);
   },
 
   async revokeKiosk(simulation, station) {
@@ -150,10 +156,9 @@ export const FAULTS = {
     return correctRecord(simulation, checkOutOperator, session);
   },
 
-  async cancelJobCard({ plant }, { kiosk }) {
-    const jobCardId = kiosk.select(selectActiveJobCard)?.id;
-    if (!jobCardId) return false;
-    const changes = { status: 'cancelled', cancelled_at: Date.now() };
-    await plant.updateRecord('jobCards', jobCardId, changes);
+  cancelActiveCard({ admin }, { kiosk }) {
+    const jobCard = kiosk.select(selectActiveJobCard);
+    if (!jobCard) return false;
+    return tryCallable(admin, cancelJobCard, { id: jobCard.id });
   },
 };

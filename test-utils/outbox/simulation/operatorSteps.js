@@ -21,13 +21,13 @@ export function chooseOperatorAction({ plant, operators, random }, kiosk) {
   const { toolChange, breakdown, maintenance, scrap } = plant.reasons;
   const checkIn = () =>
     checkInOperator({
-      operatorId: random.pickItem(operators).id,
+      operatorId: random.drawItem(operators).id,
       matchScore: 0.8,
       isHandoverConfirmed: true,
     });
-  const pickCard = () => startJobCard(random.pickItem(kiosk.select(selectOpenJobCards))?.id);
+  const pickCard = () => startJobCard(random.drawItem(kiosk.select(selectOpenJobCards))?.id);
   const pickReason = () =>
-    chooseDowntimeReason(random.pickItem([toolChange, breakdown, maintenance]).id);
+    chooseDowntimeReason(random.drawItem([toolChange, breakdown, maintenance]).id);
 
   if (!kiosk.select(selectOpenSession)) return checkIn();
   if (!kiosk.select(selectActiveJobCard)) return pickCard();
@@ -45,7 +45,7 @@ export function chooseOperatorAction({ plant, operators, random }, kiosk) {
     () => checkOutOperator({ isMachineStillDown: random.drawBoolean() }),
     () => callSupervisor({ cause: 'assistance' }),
   ];
-  if (random.drawInteger(1, 8) === 1) return random.pickItem(rareActions)();
+  if (random.drawInteger(1, 8) === 1) return random.drawItem(rareActions)();
 
   const values = { good: random.drawInteger(1, 9), scrap: random.drawInteger(0, 1) };
   kiosk.dispatch(updateEntryDraft({ ...values, reasonIds: { scrap: scrap.id } }));

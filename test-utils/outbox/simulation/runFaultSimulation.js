@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_QUANTITY, MINUTE_MS, OPEN_CARD_STATUSES } from '@shiftmark/domain';
+import { createSeededRandom } from '../../../dev/seed/seededRandom.js';
 import { createStaffAccount } from '../../testAccounts.js';
 import { createWorkingPlant } from '../../testPlant.js';
 import { waitUntil } from '../../waitUntil.js';
@@ -12,7 +13,6 @@ import {
   isOperationStored,
 } from './invariants.js';
 import { chooseOperatorAction } from './operatorSteps.js';
-import { createSeededRandom } from './seededRandom.js';
 import { startStation } from './station.js';
 
 const STATION_COUNT = 3;
@@ -94,7 +94,7 @@ async function runSteps(simulation, { operationCount, faultCount, faultNames, on
       simulation.stepIndex < operationCount * MAX_STEPS_PER_OPERATION,
       `The run is stuck at ${ledger.confirmed.size} operations and ${injectedFaults.length} faults.`,
     );
-    const station = random.pickItem(stations);
+    const station = random.drawItem(stations);
     await recoverStation(station, simulation.stepIndex);
     await station.runAction(chooseOperatorAction(simulation, station.kiosk));
 
