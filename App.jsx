@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
@@ -13,6 +13,24 @@ import { RootNavigator } from './navigation/RootNavigator.jsx';
 import { selectIdentity } from './redux/slices/identitySlice.js';
 import { selectPreferences } from './redux/slices/preferencesSlice.js';
 import { createQueryClient } from './services/api/createQueryClient.js';
+
+/** The splash screen is hidden from outside the crash boundary, or it would cover the crash notice. */
+function AppScreens() {
+  const { hideSplash } = useServices();
+  const { restoreStatus } = useSelector(selectIdentity);
+  const isRestoring = restoreStatus === 'pending';
+
+  useEffect(() => {
+    if (!isRestoring) hideSplash();
+  }, [hideSplash, isRestoring]);
+
+  if (isRestoring) return null;
+  return (
+    <CrashBoundary>
+      <RootNavigator />
+    </CrashBoundary>
+  );
+}
 
 function AppContent() {
   const { deviceLocale } = useServices();
@@ -28,9 +46,7 @@ function AppContent() {
       isKiosk={kioskPairing !== null}
       deviceLocale={deviceLocale}
     >
-      <CrashBoundary>
-        <RootNavigator />
-      </CrashBoundary>
+      <AppScreens />
       <ToastHost />
     </AppearanceProvider>
   );

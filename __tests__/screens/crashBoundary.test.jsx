@@ -1,31 +1,29 @@
-import { fireEvent, render } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { AppearanceProvider } from '../../components/common/AppearanceProvider.jsx';
-import { CrashBoundary } from '../../components/common/CrashBoundary.jsx';
-import { ServicesContext } from '../../hooks/common/useServices.js';
+import { RootNavigator } from '../../navigation/RootNavigator.jsx';
+import { renderApp } from '../../test-utils/renderApp.jsx';
 
-test('a screen that failed to render can be reloaded', async () => {
+jest.mock('../../navigation/RootNavigator.jsx', () => ({ RootNavigator: jest.fn() }));
+
+async function renderCrashedApp() {
+  // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const readTitle = jest.fn(() => {
+  RootNavigator.mockImplementation(() => {
     throw new Error('Render failed.');
   });
-  const Screen = () => <Text>{readTitle()}</Text>;
-  const view = render(
-    <ServicesContext value={{ haptics: { tap: jest.fn() } }}>
-      <AppearanceProvider deviceLocale={{ languageCode: 'en' }}>
-        <CrashBoundary>
-          <Screen />
-        </CrashBoundary>
-      </AppearanceProvider>
-    </ServicesContext>,
-  );
-  const reloadButton = await view.findByRole(
-    'button',
-    { name: 'Reload screen' },
-    { timeout: 30_000 },
-  );
+  const app = await renderApp();
+  await app.findByText('Something went wrong');
+  return app;
+}
 
-  readTitle.mockReturnValue('Live');
-  fireEvent.press(reloadButton);
-  expect(view.getByText('Live')).toBeOnTheScreen();
+test('a screen that failed to render can be reloaded', async () => {
+  const app = await renderCrashedApp();
+  RootNavigator.mockReturnValue(<Text>Live</Text>);
+  await app.press('Reload screen');
+  expect(app.getByText('Live')).toBeOnTheScreen();
+});
+
+test('the splash screen does not cover a crash of the first screen', async () => {
+  const app = await renderCrashedApp();
+  await waitFor(() => expect(app.services.hideSplash).toHaveBeenCalled());
 });

@@ -1,17 +1,20 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BrandedPage } from '../auth/BrandedPage.jsx';
 import { EmptyState } from './EmptyState.jsx';
 
 function CrashNotice({ onReload }) {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon="bandage-outline"
-      tone="down"
-      title={t('states.crashTitle')}
-      message={t('states.crashMessage')}
-      action={{ label: t('states.crashAction'), icon: 'refresh-outline', onPress: onReload }}
-    />
+    <BrandedPage>
+      <EmptyState
+        icon="bandage-outline"
+        tone="down"
+        title={t('states.crashTitle')}
+        message={t('states.crashMessage')}
+        action={{ label: t('states.crashAction'), icon: 'refresh-outline', onPress: onReload }}
+      />
+    </BrandedPage>
   );
 }
 

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { callFunction } from '../../../services/api/callFunction.js';
 import { createMemoryStorage } from '../../../test-utils/memoryStorage.js';
-import { renderApp } from '../../../test-utils/renderApp.jsx';
+import { renderApp, renderKioskApp } from '../../../test-utils/renderApp.jsx';
 import { createStaffAccount } from '../../../test-utils/testAccounts.js';
 import { createTestDevice } from '../../../test-utils/testDevice.jsx';
 import { createTestFirebase } from '../../../test-utils/testFirebase.js';
@@ -40,10 +40,18 @@ test('the kiosk’s tokens are in the secure store and not in plain storage', as
   const app = await typePairingCode(await createCode());
   await app.findByText('CNC-04');
   const holdsToken = (storage) => [...storage.rows.values()].join('').includes('refreshToken');
-  expect([holdsToken(app.services.secureStorage), holdsToken(app.services.storage)]).toEqual([
-    true,
-    false,
-  ]);
+  expect(holdsToken(app.services.secureStorage)).toBe(true);
+  expect(holdsToken(app.services.storage)).toBe(false);
+});
+
+test('going back after "Pair again" leads to the sign-in screen', async () => {
+  const plant = await createWorkingPlant();
+  const app = await renderKioskApp(plant);
+  await app.findByText('CNC-04');
+  await plant.updateRecord('kiosks', app.account.uid, { active: false });
+  await app.press('Pair again');
+  await app.press('Back');
+  expect(await app.findByText('Welcome back')).toBeOnTheScreen();
 });
 
 test('an unknown code says what to do', async () => {

@@ -95,7 +95,6 @@ test('a revoked kiosk says so and leads to the pairing screen', async () => {
 
   await app.findByText('This tablet is no longer paired');
   await tapControl(app, 'Pair again');
-  await tapControl(app, /^Set up a kiosk/);
   expect(await app.findByLabelText('Pairing code')).toBeOnTheScreen();
 });
 
