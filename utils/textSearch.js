@@ -1,8 +1,9 @@
-export const normalizeText = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+// Latin accents, then Arabic vowel marks and the hamza on a letter, which people often leave out.
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f\u064b-\u065f]/g;
+
+export function normalizeText(text) {
+  return text.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').toLowerCase();
+}
 
 /** Returns the items whose `getTexts(item)` hold each word of `searchText`, ignoring case and accents. */
 export function filterBySearch(items, searchText, getTexts) {
