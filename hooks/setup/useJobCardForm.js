@@ -1,12 +1,25 @@
 import { useRoute } from '@react-navigation/native';
 import { jobCardSchema } from '@shiftmark/domain';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { WORK_ORDER_QUERIES } from '../../services/api/queries/setupQueries.js';
 import { sortByText } from '../../utils/textSorting.js';
 import { useLiveQuery } from '../staff/useLiveQuery.js';
 import { useRecordForm } from './useSetupForm.js';
 
 const SEQUENCE_STEP = 10;
+
+/** Keeps the planned quantity at `orderedQuantity` for as long as the admin has typed no other. */
+function useQuantitySuggestion(form, orderedQuantity) {
+  const lastSuggestion = useRef('');
+  const suggestQuantity = useEffectEvent((suggestion) => {
+    const isReplaceable = ['', lastSuggestion.current].includes(form.values.qty_planned);
+    if (isReplaceable) form.setFieldValue('qty_planned', suggestion);
+    lastSuggestion.current = suggestion;
+  });
+  useEffect(() => {
+    if (orderedQuantity !== undefined) suggestQuantity(String(orderedQuantity));
+  }, [orderedQuantity]);
+}
 
 /**
  * Returns the job card form and the work orders that a new card can join. The route's optional
@@ -40,12 +53,7 @@ export function useJobCardForm(jobCard) {
   }, [presetValues]);
 
   const chosenOrder = workOrders.records.find(({ id }) => id === form.values.work_order_id);
-  const suggestQuantity = useEffectEvent((quantity) => {
-    if (form.values.qty_planned === '') form.setFieldValue('qty_planned', String(quantity));
-  });
-  useEffect(() => {
-    if (chosenOrder) suggestQuantity(chosenOrder.qty_ordered);
-  }, [chosenOrder]);
+  useQuantitySuggestion(form, chosenOrder?.qty_ordered);
 
   const workOrderOptions = useMemo(
     () =>

@@ -110,3 +110,29 @@ test('saves a time zone found by its city', async () => {
   await app.press('Save');
   await waitFor(async () => expect((await plant.ref.get()).get('timezone')).toBe('Europe/Berlin'));
 });
+
+describe('a new job card’s planned quantity', () => {
+  async function renderFormOnFirstOrder() {
+    const plant = await createTestPlant();
+    await plant.addRecord('workOrders', { number: 'WO-1', qty_ordered: 600 });
+    await plant.addRecord('workOrders', { number: 'WO-2', qty_ordered: 80 });
+    const app = await renderSetup(plant, 'Job cards');
+    await app.press('Add first job card');
+    await chooseOption(app, 'Work order', /^WO-1/);
+    await app.findByDisplayValue('600');
+    return app;
+  }
+
+  test('follows the chosen work order', async () => {
+    const app = await renderFormOnFirstOrder();
+    await chooseOption(app, 'Work order', /^WO-2/);
+    expect(app.getByLabelText('Planned quantity')).toHaveDisplayValue('80');
+  });
+
+  test('stays as typed when the work order changes', async () => {
+    const app = await renderFormOnFirstOrder();
+    await app.type('Planned quantity', '250');
+    await chooseOption(app, 'Work order', /^WO-2/);
+    expect(app.getByLabelText('Planned quantity')).toHaveDisplayValue('250');
+  });
+});
