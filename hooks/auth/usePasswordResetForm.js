@@ -2,6 +2,7 @@ import { emailAddress } from '@shiftmark/domain';
 import { useState } from 'react';
 import { object } from 'yup';
 import { sendPasswordReset } from '../../services/api/authentication.js';
+import { useLocale } from '../common/useLocale.js';
 import { useServices } from '../common/useServices.js';
 import { useSubmitForm } from '../common/useSubmitForm.js';
 
@@ -9,11 +10,12 @@ const passwordResetSchema = object({ email: emailAddress() });
 
 export function usePasswordResetForm(initialEmail) {
   const { firebase } = useServices();
+  const { language } = useLocale();
   const [sentToEmail, setSentToEmail] = useState(null);
 
   async function submit({ email }) {
     try {
-      await sendPasswordReset(firebase, email);
+      await sendPasswordReset(firebase, { email, language });
     } catch (error) {
       // The answer must not reveal which addresses have an account.
       if (error.code !== 'auth/user-not-found') throw error;

@@ -18,7 +18,9 @@ export function signOutUser(firebase) {
   return signOut(firebase.auth);
 }
 
-export function sendPasswordReset(firebase, email) {
+/** Firebase sends its default email, and the page behind the link, in `language`. */
+export function sendPasswordReset(firebase, { email, language }) {
+  firebase.auth.languageCode = language;
   return sendPasswordResetEmail(firebase.auth, email);
 }
 

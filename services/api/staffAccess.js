@@ -2,20 +2,35 @@ import { STAFF_ROLES } from '@shiftmark/domain';
 import { fetchClaims, subscribeToUserId } from './authentication.js';
 import { subscribeToDocument } from './firestoreReads.js';
 
-/** Resolves a `staffUsers` record to an access state, with a new token when its role changed. */
-async function resolveAccess(firebase, record, { fromCache }) {
-  if (!record && fromCache) return { status: 'unreachable' };
-  if (!record?.active) return { status: 'deactivated' };
+const UNREACHABLE = { status: 'unreachable' };
 
+// The server writes a changed role to the record first and to the claims after, so the first new
+// token can still hold the old role.
+const TOKEN_REFRESH_DELAYS_MS = [0, 1000, 2000, 4000];
+
+/** Tells whether the user's token holds `role`, after refreshing it if it does not. */
+async function waitForRoleClaim(firebase, role) {
   let claims = await fetchClaims(firebase, { forceRefresh: false });
-  if (claims.role !== record.role) claims = await fetchClaims(firebase, { forceRefresh: true });
-  if (claims.role !== record.role) return { status: 'noAccess' };
+  for (const delayMs of TOKEN_REFRESH_DELAYS_MS) {
+    if (claims.role === role) break;
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    claims = await fetchClaims(firebase, { forceRefresh: true });
+  }
+  return claims.role === role;
+}
+
+/** Resolves a `staffUsers` record to an access state. */
+async function resolveAccess(firebase, record, { fromCache }) {
+  if (!record && fromCache) return UNREACHABLE;
+  if (!record?.active) return { status: 'deactivated' };
+  if (!(await waitForRoleClaim(firebase, record.role))) return { status: 'noAccess' };
   return { status: 'granted', user: { ...record, uid: record.id } };
 }
 
 function followUserAccess(firebase, uid, { forceRefresh, onAccess }) {
   let isFollowing = true;
   let isGranted = false;
+  let snapshotCount = 0;
   let unsubscribe = () => {};
 
   function report(access) {
@@ -24,7 +39,15 @@ function followUserAccess(firebase, uid, { forceRefresh, onAccess }) {
     isGranted = access.status === 'granted';
     onAccess(access);
   }
-  const reportUnreachable = () => report({ status: 'unreachable' });
+  const reportUnreachable = () => report(UNREACHABLE);
+
+  async function handleRecord(record, metadata) {
+    snapshotCount += 1;
+    const snapshotNumber = snapshotCount;
+    const access = await resolveAccess(firebase, record, metadata).catch(() => UNREACHABLE);
+    // A later snapshot can resolve while this one waits for a token.
+    if (snapshotNumber === snapshotCount) report(access);
+  }
 
   function handleClaims({ role, plant_id: plantId }) {
     // A kiosk identity without its pairing record is left over from an earlier installation.
@@ -32,8 +55,7 @@ function followUserAccess(firebase, uid, { forceRefresh, onAccess }) {
     else if (!STAFF_ROLES.includes(role)) report({ status: 'noAccess' });
     else if (isFollowing) {
       unsubscribe = subscribeToDocument(firebase, plantId, `staffUsers/${uid}`, {
-        onRecord: (record, metadata) =>
-          resolveAccess(firebase, record, metadata).then(report, reportUnreachable),
+        onRecord: handleRecord,
         onError: reportUnreachable,
       });
     }

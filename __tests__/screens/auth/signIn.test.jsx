@@ -1,7 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
+import { SECOND_MS } from '@shiftmark/domain';
+import { RESOURCES } from '../../../localization/createI18n.js';
 import { getAdminSdk } from '../../../test-utils/adminSdk.js';
 import { addTestCleanup } from '../../../test-utils/cleanups.js';
+import { fetchEmailedLinkTypes } from '../../../test-utils/emailedLinks.js';
 import { renderApp, renderStaffApp } from '../../../test-utils/renderApp.jsx';
 import { createStaffAccount } from '../../../test-utils/testAccounts.js';
 import { createTestDevice } from '../../../test-utils/testDevice.jsx';
@@ -18,6 +22,10 @@ async function signIn(app, { email, password }) {
   await app.type('Work email', email);
   await app.type('Password', password);
   await app.press('Sign in');
+}
+
+function setRoleClaim({ uid, claims }, role) {
+  return getAdminSdk().auth.setCustomUserClaims(uid, { ...claims, role });
 }
 
 /** Returns a device whose Auth server accepts connections and never answers. */
@@ -79,11 +87,17 @@ test('a deactivated user leaves the app at once', async () => {
 test('a promoted user gets the Setup tab without signing in again', async () => {
   const app = await renderStaffApp(plant, 'manager');
   await app.findByRole('tab', { name: 'Live' });
-  await getAdminSdk().auth.setCustomUserClaims(app.account.uid, {
-    ...app.account.claims,
-    role: 'admin',
-  });
+  await setRoleClaim(app.account, 'admin');
   await plant.updateRecord('staffUsers', app.account.uid, { role: 'admin' });
+  expect(await app.findByRole('tab', { name: 'Setup' })).toBeOnTheScreen();
+});
+
+test('a promotion whose claims follow its record by a second does not lock the user out', async () => {
+  const app = await renderStaffApp(plant, 'manager');
+  await app.findByRole('tab', { name: 'Live' });
+  await plant.updateRecord('staffUsers', app.account.uid, { role: 'admin' });
+  await delay(SECOND_MS);
+  await setRoleClaim(app.account, 'admin');
   expect(await app.findByRole('tab', { name: 'Setup' })).toBeOnTheScreen();
 });
 
@@ -101,11 +115,16 @@ test('"Forgot password?" sends a reset link', async () => {
   await app.press('Forgot password?');
   await app.press('Send link');
   await app.findByText('Check your email');
+  expect(await fetchEmailedLinkTypes(email)).toEqual(['PASSWORD_RESET']);
+});
 
-  const host = process.env.FIREBASE_AUTH_EMULATOR_HOST;
-  const projectId = process.env.GCLOUD_PROJECT;
-  const response = await fetch(`http://${host}/emulator/v1/projects/${projectId}/oobCodes`);
-  expect((await response.json()).oobCodes).toContainEqual(
-    expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }),
-  );
+test('the reset email is requested in the language on screen', async () => {
+  const texts = RESOURCES.es.auth;
+  const device = await createTestDevice({ deviceLocale: { languageCode: 'es' } });
+  const app = await renderApp({ device });
+  await app.press(texts.signIn.forgotPassword);
+  await app.type(texts.email, 'dana@plant.example');
+  await app.press(texts.reset.submit);
+  await app.findByText(texts.reset.sentTitle);
+  expect(app.services.firebase.auth.languageCode).toBe('es');
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PAIRING_CODE_LIFETIME_MS } from '@shiftmark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { callFunction } from '../../../services/api/callFunction.js';
+import { fetchEmailedLinkTypes } from '../../../test-utils/emailedLinks.js';
 import {
   chooseOption,
   fillFields,
@@ -39,14 +40,6 @@ async function renderKioskWithPendingItems() {
   return { plant, app: await renderSetup(plant, 'Kiosks') };
 }
 
-async function fetchEmailedLinkTypes(email) {
-  const host = process.env.FIREBASE_AUTH_EMULATOR_HOST;
-  const projectId = process.env.GCLOUD_PROJECT;
-  const response = await fetch(`http://${host}/emulator/v1/projects/${projectId}/oobCodes`);
-  const { oobCodes } = await response.json();
-  return oobCodes.filter((link) => link.email === email).map((link) => link.requestType);
-}
-
 describe('kiosks', () => {
   test('says when a tablet has used the code on screen', async () => {
     const { app, code } = await renderPairingCode();
@@ -67,11 +60,16 @@ describe('kiosks', () => {
   });
 
   test('warns about unsent items before unpairing', async () => {
-    const { plant, app } = await renderKioskWithPendingItems();
+    const { app } = await renderKioskWithPendingItems();
     await app.press(/^CNC-04 · Test tablet/);
     await app.press('Unpair kiosk');
     expect(await app.findByText('3 items have not been sent')).toBeOnTheScreen();
+  });
 
+  test('unpairs a kiosk after asking', async () => {
+    const { plant, app } = await renderKioskWithPendingItems();
+    await app.press(/^CNC-04 · Test tablet/);
+    await app.press('Unpair kiosk');
     await app.press('Unpair');
     await app.findByText('This kiosk is unpaired');
     expect(await plant.fetchRecords('kiosks')).toMatchObject([{ active: false }]);
