@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftmark/domain';
 
 const NO_VALUE = '—';
+const NO_BREAK_SPACE = '\u00A0';
 const padToTwoDigits = (value) => String(value).padStart(2, '0');
 
 /** Formats a running timer: `04:12`, or `1:05:00` from one hour. */
@@ -33,7 +34,10 @@ function createFormatters({ i18n, language, localeTag, timezone }) {
     long: createDateFormat('UTC', { day: 'numeric', month: 'long', year: 'numeric' }),
   };
 
-  const formatMinutes = (minutes) => t('duration.minutes', { minutes: Math.round(minutes) });
+  /** The spaces in the result are non-breaking, so a line never ends between a number and its unit. */
+  const translateDuration = (key, values) => t(key, values).replaceAll(' ', NO_BREAK_SPACE);
+  const formatMinutes = (minutes) =>
+    translateDuration('duration.minutes', { minutes: Math.round(minutes) });
 
   function formatDuration(durationMs) {
     const clampedMs = Math.max(0, durationMs);
@@ -41,12 +45,13 @@ function createFormatters({ i18n, language, localeTag, timezone }) {
     const minutes = Math.floor((clampedMs % HOUR_MS) / MINUTE_MS);
     if (hours === 0) return formatMinutes(minutes);
     return minutes === 0
-      ? t('duration.hours', { hours })
-      : t('duration.hoursMinutes', { hours, minutes });
+      ? translateDuration('duration.hours', { hours })
+      : translateDuration('duration.hoursMinutes', { hours, minutes });
   }
 
   return {
     formatNumber: (value) => (value === null ? NO_VALUE : numberFormat.format(value)),
+    formatTenths: (value) => tenthsFormat.format(value),
     /** `ratio` is from 0 to 1, or null. */
     formatPercent: (ratio) =>
       ratio === null ? NO_VALUE : t('percent', { value: tenthsFormat.format(ratio * 100) }),

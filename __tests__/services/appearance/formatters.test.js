@@ -29,6 +29,12 @@ test.each([
   expect(createFormatters('en').formatTimer(durationMs)).toBe(expected);
 });
 
+test('a duration has no space at which a line can break', () => {
+  expect(createFormatters('en').formatDuration(HOUR_MS + 5 * MINUTE_MS)).toBe(
+    '1\u00A0h\u00A05\u00A0min',
+  );
+});
+
 test('a ratio without a divisor is a dash', () => {
   expect(createFormatters('en').formatPercent(null)).toBe('—');
 });
