@@ -2,7 +2,11 @@ import { addDaysToDate, MINUTE_MS, toLocalDate, toTimestamp } from '@shiftmark/d
 import { buildDowntime, buildEntry, buildSession } from './performanceRecords.js';
 import { renderStaffApp } from './renderApp.jsx';
 import { fetchRawReport, fetchRollupReport } from './rollupPlant.js';
+import { createWorkingPlant } from './testPlant.js';
 import { waitUntil } from './waitUntil.js';
+
+/** The fields of a morning shift whose OEE is 77.8%. */
+export const ROUNDING_CASE = { downMinutes: 35, good: 700, scrap: 20 };
 
 /** Stores one whole morning shift of a UTC working plant, with one stop and one entry. */
 export async function addMorningShift(
@@ -55,4 +59,11 @@ export async function openFinishedReport(plant) {
   const app = await openPerformanceTab(plant);
   await app.findByText('How this is calculated');
   return app;
+}
+
+/** Opens the finished report of a new plant with one morning shift. */
+export async function openOneShift(shiftFields = ROUNDING_CASE) {
+  const plant = await createWorkingPlant();
+  const shift = await addMorningShift(plant, shiftFields);
+  return { plant, shift, app: await openFinishedReport(plant) };
 }
