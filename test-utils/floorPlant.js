@@ -11,11 +11,11 @@ import { createWorkingPlant } from './testPlant.js';
 import { getTimezoneAtHour } from './timezones.js';
 
 /**
- * Creates a working plant whose local time is 10:xx, in its morning shift, with functions that
- * store what kiosks and machines would have sent. Their times come from `getTimeAgo(minutes)`.
+ * Creates a working plant whose local time is in `localHour`, by default in its morning shift, with
+ * functions that store the records of kiosks and machines. Each `…Ago` option is in minutes.
  */
-export async function createFloorPlant() {
-  const timezone = getTimezoneAtHour(10);
+export async function createFloorPlant({ localHour = 10 } = {}) {
+  const timezone = getTimezoneAtHour(localHour);
   const plant = await createWorkingPlant({ timezone });
   const { machine, operator, jobCard, reasons, addRecord } = plant;
   const shifts = expandShiftVersions(plant.shifts);

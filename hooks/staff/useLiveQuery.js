@@ -33,8 +33,9 @@ function useSubscription(source) {
       publish({ status, records, fromCache, error: null });
     }
 
-    if (typeof target !== 'string')
+    if (typeof target !== 'string') {
       return subscribeToQuery(firebase, plantId, target, { onRecords, onError });
+    }
     const onRecord = (record, metadata) => onRecords(record ? [record] : NO_RECORDS, metadata);
     return subscribeToDocument(firebase, plantId, target, { onRecord, onError });
   }, [firebase, plantId, sourceKey, subscriptionKey]);

@@ -7,23 +7,25 @@ import {
   createOpenDowntimeExportQuery,
 } from './queries/performanceQueries.js';
 
-export const MAX_EXPORT_RECORDS = 50_000;
+const MAX_EXPORT_RECORDS = 50_000;
 const PAGE_SIZE = 1000;
 const IDS_PER_QUERY = 30;
 
 const EXPORT_SOURCES = {
   entries: {
     createQueries: [createEntryExportQuery],
-    getTimes: (entry) => [entry.recorded_at, entry.recorded_at + 1],
+    getInterval: (entry) => [entry.recorded_at, entry.recorded_at + 1],
   },
   downtime: {
     createQueries: [createClosedDowntimeExportQuery, createOpenDowntimeExportQuery],
-    getTimes: (event) => [event.start_at, event.end_at ?? Infinity],
+    getInterval: (event) => [event.start_at, event.end_at ?? Infinity],
   },
 };
 
 async function assertWithinLimit(firebase, plantId, descriptors, maxRecords) {
-  const counts = await Promise.all(descriptors.map((item) => fetchCount(firebase, plantId, item)));
+  const counts = await Promise.all(
+    descriptors.map((descriptor) => fetchCount(firebase, plantId, descriptor)),
+  );
   const recordCount = sumBy(counts, (count) => count);
   if (recordCount <= maxRecords) return;
   throw Object.assign(new Error(`The export has ${recordCount} records; max is ${maxRecords}.`), {
@@ -66,9 +68,11 @@ export async function fetchExportRecords(
   plantId,
   { kind, windows, filters, maxRecords = MAX_EXPORT_RECORDS, pageSize = PAGE_SIZE },
 ) {
-  const { createQueries, getTimes } = EXPORT_SOURCES[kind];
+  const { createQueries, getInterval } = EXPORT_SOURCES[kind];
   const { shift_id: shiftId, machine_id: machineId, operator_id: operatorId } = filters;
-  const shiftWindows = windows.filter((item) => shiftId === undefined || item.shift_id === shiftId);
+  const shiftWindows = windows.filter(
+    (window) => shiftId === undefined || window.shift_id === shiftId,
+  );
   if (shiftWindows.length === 0) return [];
 
   const scope = { machineId, operatorId, ...getWindowBounds(shiftWindows) };
@@ -81,10 +85,10 @@ export async function fetchExportRecords(
   function passesFilters(record) {
     if (operatorId !== undefined && record.operator_id !== operatorId) return false;
     if (shiftId === undefined) return true;
-    const [startAt, endAt] = getTimes(record);
-    return shiftWindows.some((item) => item.start_at < endAt && item.end_at > startAt);
+    const [startAt, endAt] = getInterval(record);
+    return shiftWindows.some((window) => window.start_at < endAt && window.end_at > startAt);
   }
   const records = recordLists.flat().filter(passesFilters);
-  records.sort((first, second) => getTimes(first)[0] - getTimes(second)[0]);
+  records.sort((first, second) => getInterval(first)[0] - getInterval(second)[0]);
   return attachJobCards(firebase, plantId, records);
 }

@@ -1,7 +1,7 @@
 import { QUANTITY_FIELDS } from '@shiftmark/domain';
 
 // The fields that a history shows, in its order. The others follow from these.
-const SHOWN_FIELDS = [
+const DISPLAYED_FIELDS = [
   ...QUANTITY_FIELDS,
   'reason_ids',
   'reason_id',
@@ -22,7 +22,7 @@ const SHOWN_FIELDS = [
 export function listRevisionChanges(record) {
   let laterValues = record;
   return [...(record.revisions ?? [])].reverse().map((revision) => {
-    const changes = SHOWN_FIELDS.filter((field) => field in revision.previous).map((field) => ({
+    const changes = DISPLAYED_FIELDS.filter((field) => field in revision.previous).map((field) => ({
       field,
       before: revision.previous[field],
       after: laterValues[field],

@@ -1,30 +1,20 @@
-/** The table's sort fields. Each starts in the direction that puts the worst row first. */
-export const SORT_FIELDS = {
-  oee: { isDescending: false },
-  availability: { isDescending: false },
-  performance: { isDescending: false },
-  quality: { isDescending: false },
-  good: { isDescending: false },
-  unplanned_downtime_min: { isDescending: true },
-  name: { isDescending: false },
-};
+import { sortByText } from '../textSorting.js';
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
-
-export function compareNames(first, second) {
-  return nameCollator.compare(first, second);
+/** Returns the first sort of `field`, in the direction that puts the worst row first. */
+export function getInitialSort(field) {
+  return { field, isDescending: field === 'unplanned_downtime_min' };
 }
 
-/** Sorts named report rows by `field`. Rows without a figure are last in both directions. */
+/** Sorts named report rows by `field`, then by name. Rows whose `field` is null are always last. */
 export function sortReportRows(rows, { field, isDescending }) {
-  const sign = isDescending ? -1 : 1;
-  const compareField = (first, second) =>
-    field === 'name' ? compareNames(first.name, second.name) : first[field] - second[field];
+  const rowsByName = sortByText(rows, 'name');
+  if (field === 'name') return isDescending ? rowsByName.reverse() : rowsByName;
 
-  return [...rows].sort(
-    (first, second) =>
-      Number(first[field] === null) - Number(second[field] === null) ||
-      sign * compareField(first, second) ||
-      compareNames(first.name, second.name),
-  );
+  const sign = isDescending ? -1 : 1;
+  return [
+    ...rowsByName
+      .filter((row) => row[field] !== null)
+      .sort((first, second) => sign * (first[field] - second[field])),
+    ...rowsByName.filter((row) => row[field] === null),
+  ];
 }

@@ -3,9 +3,9 @@ import { callFunction } from '../../../services/api/callFunction.js';
 import { createFloorPlant } from '../../../test-utils/floorPlant.js';
 import {
   expectStoredFields,
-  pressLabel,
-  pressLabels,
+  pressButtons,
   renderMachineDetail,
+  selectOption,
   submitCorrection,
 } from '../../../test-utils/floorScreens.js';
 import { createStaffAccount } from '../../../test-utils/testAccounts.js';
@@ -23,7 +23,7 @@ async function renderTwoEntries(role) {
 async function renderEditForm() {
   const context = await renderTwoEntries();
   fireEvent(await context.app.findByLabelText(/^50 good/), 'longPress');
-  await pressLabel(context.app, 'Edit entry');
+  await context.app.press('Edit entry');
   return context;
 }
 
@@ -33,27 +33,40 @@ async function editAsColleague(plant, entry, values) {
   await callFunction(await createTestFirebase({ account }), 'editEntry', data);
 }
 
-test('editing 50 to 5 beside 30 gives 35 everywhere, also after a reload, and keeps the original', async () => {
-  const { app } = await renderEditForm();
-  await app.type('Good', '5');
-  await submitCorrection(app, 'Save changes', 'Typing mistake');
+describe('editing 50 to 5 beside an entry of 30', () => {
+  async function renderEditedEntry() {
+    const { app } = await renderEditForm();
+    await app.type('Good', '5');
+    await submitCorrection(app, 'Save changes', 'Typing mistake');
+    await app.findByLabelText(/^5 good, Edited, .*was 50 good/);
+    return app;
+  }
 
-  expect(await app.findByText('35 of 600')).toBeOnTheScreen();
-  expect(await app.findByText(/^OEE .* · 35 good$/)).toBeOnTheScreen();
+  test('gives a total of 35 on Machine Detail', async () => {
+    const app = await renderEditedEntry();
+    expect(await app.findByText('35 of 600')).toBeOnTheScreen();
+    expect(await app.findByText(/^OEE .* · 35 good$/)).toBeOnTheScreen();
+  });
 
-  const reloadedApp = await app.restart();
-  expect(await reloadedApp.findByLabelText(/^CNC-04, .*35 of 600/)).toBeOnTheScreen();
-  expect(await reloadedApp.findByLabelText('Good 35')).toBeOnTheScreen();
-  await pressLabels(reloadedApp, [/^CNC-04, /, /^5 good, Edited, .*was 50 good/]);
-  expect(await reloadedApp.findByLabelText('Good changed from 50 to 5')).toBeOnTheScreen();
-  expect(reloadedApp.getByText(/^Dana Morris · /)).toBeOnTheScreen();
-  expect(reloadedApp.getByText('“Typing mistake”')).toBeOnTheScreen();
+  test('gives a total of 35 on Live after a restart', async () => {
+    const app = await (await renderEditedEntry()).restart();
+    expect(await app.findByLabelText(/^CNC-04, .*35 of 600/)).toBeOnTheScreen();
+    expect(await app.findByLabelText('Good 35')).toBeOnTheScreen();
+  });
+
+  test('keeps the original value, the editor and the reason in the history', async () => {
+    const app = await renderEditedEntry();
+    await app.press(/^5 good, Edited/);
+    expect(await app.findByLabelText('Good changed from 50 to 5')).toBeOnTheScreen();
+    expect(app.getByText(/^Dana Morris · /)).toBeOnTheScreen();
+    expect(app.getByText('“Typing mistake”')).toBeOnTheScreen();
+  });
 });
 
 test('an edit needs a reason', async () => {
   const { app } = await renderEditForm();
   await app.type('Good', '5');
-  await pressLabel(app, 'Save changes');
+  await app.press('Save changes');
   expect(await app.findByText('Give a reason for the change.')).toBeOnTheScreen();
 });
 
@@ -67,7 +80,7 @@ test('a fractional quantity is refused beside its field', async () => {
 test('added scrap is saved with its reason', async () => {
   const { app, plant, entry } = await renderEditForm();
   await app.type('Scrap', '2');
-  await pressLabels(app, ['Scrap reason', 'Out of tolerance']);
+  await selectOption(app, 'Scrap reason', 'Out of tolerance');
   await submitCorrection(app, 'Save changes');
   await expectStoredFields(plant, 'productionEntries', entry, {
     scrap: 2,
@@ -92,9 +105,9 @@ test('the second of two supervisors is told, and saves on top of the latest valu
   await editAsColleague(plant, entry, { good: 45 });
 
   expect(await app.findByText('Alex Novak changed this while you were editing')).toBeOnTheScreen();
-  await pressLabel(app, 'Load latest values');
+  await app.press('Load latest values');
   await app.type('Remarks', 'Second pallet');
-  await pressLabel(app, 'Save changes');
+  await app.press('Save changes');
   await expectStoredFields(plant, 'productionEntries', entry, {
     good: 45,
     remarks: 'Second pallet',
@@ -104,9 +117,11 @@ test('the second of two supervisors is told, and saves on top of the latest valu
 
 test('an entry voided from its detail stays in the list and leaves the total', async () => {
   const { app } = await renderTwoEntries();
-  await pressLabels(app, [/^50 good/, 'Void entry', 'Entered twice', 'Void this entry']);
+  await pressButtons(app, [/^50 good/, 'Void entry']);
+  await app.press('Entered twice', 'radio');
+  await app.press('Void this entry');
   await app.findByText('This no longer counts in any total or report.');
-  await pressLabel(app, 'Back');
+  await app.press('Back');
 
   expect(await app.findByLabelText(/^50 good, Voided, .*Entered twice/)).toBeOnTheScreen();
   expect(await app.findByText('30 of 600')).toBeOnTheScreen();
@@ -114,7 +129,7 @@ test('an entry voided from its detail stays in the list and leaves the total', a
 
 test('a manager reads an entry and is offered no correction', async () => {
   const { app } = await renderTwoEntries('manager');
-  await pressLabel(app, /^50 good/);
+  await app.press(/^50 good/);
   await app.findByLabelText('Good 50');
   expect(app.queryByText(/^(Edit|Void) entry$/)).not.toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@shiftmark/domain';
 import { waitFor } from '@testing-library/react-native';
 import { createFloorPlant } from '../../../test-utils/floorPlant.js';
-import { expectStoredFields, pressLabel } from '../../../test-utils/floorScreens.js';
+import { disconnectUntilStale, expectStoredFields } from '../../../test-utils/floorScreens.js';
 import { renderStaffApp } from '../../../test-utils/renderApp.jsx';
 import { createTestPlant } from '../../../test-utils/testPlant.js';
 
@@ -39,7 +39,7 @@ test('a tile shows the stop, its duration, the operator, the card and its progre
 
 test('a status count filters the tiles', async () => {
   const app = await renderTwoMachines();
-  await pressLabel(app, '1 offline');
+  await app.press('1 offline', 'checkbox');
   expect(listTileCodes(app)).toEqual(['PRS-01']);
 });
 
@@ -63,7 +63,7 @@ test('the job card list says where each active card is worked on', async () => {
   const plant = await createFloorPlant();
   await plant.addSession();
   const app = await renderStaffApp(plant, 'manager');
-  await pressLabel(app, 'Job cards · 1');
+  await app.press('Job cards · 1');
   expect(
     await app.findByLabelText(
       'WO-1042 · Turning, Drive shaft 32 mm, 0 of 600, CNC-04 · Priya Nair',
@@ -75,7 +75,7 @@ test('a wall board keeps the tablet awake', async () => {
   const app = await renderStaffApp(await createFloorPlant(), 'manager', {
     windowSize: TABLET_WINDOW,
   });
-  await pressLabel(app, 'Wall board');
+  await app.press('Wall board', 'switch');
   expect(app.services.display.keepAwake).toHaveBeenCalledTimes(1);
 });
 
@@ -84,7 +84,7 @@ describe('a call for a supervisor', () => {
     const plant = await createFloorPlant();
     const calls = [await plant.addSupervisorCall(), await plant.addSupervisorCall()];
     const app = await renderStaffApp(plant, 'supervisor');
-    await pressLabel(app, 'Acknowledge');
+    await app.press('Acknowledge');
 
     for (const call of calls) {
       await expectStoredFields(plant, 'kioskEvents', call, { acknowledged_by: app.account.uid });
@@ -108,18 +108,6 @@ describe('"Last updated"', () => {
     const app = await renderStaffApp(plant, 'manager');
     await app.findByLabelText(/^CNC-04, Idle/);
     return app;
-  }
-
-  /** Advances the clock until the notice shows, since the SDK takes a moment to notice the outage. */
-  async function disconnectUntilStale(app) {
-    app.device.setOnline(false);
-    await waitFor(
-      () => {
-        app.services.clock.advance(4 * MINUTE_MS);
-        app.getByText(/^Last updated/);
-      },
-      { interval: 1000 },
-    );
   }
 
   test('never shows on a quiet but connected board', async () => {

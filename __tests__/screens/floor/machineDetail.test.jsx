@@ -1,9 +1,5 @@
 import { createFloorPlant } from '../../../test-utils/floorPlant.js';
-import {
-  pickPlantTime,
-  pressLabel,
-  renderMachineDetail,
-} from '../../../test-utils/floorScreens.js';
+import { pickPlantTime, renderMachineDetail } from '../../../test-utils/floorScreens.js';
 import { postTestSignals } from '../../../test-utils/testSignals.js';
 
 const DAY_MINUTES = 24 * 60;
@@ -50,13 +46,23 @@ test("a stop that began on an earlier day is in today's downtime", async () => {
   const plant = await createFloorPlant();
   await plant.addDowntime({ startedAgo: 2 * DAY_MINUTES, endedAgo: 60 });
   const app = await renderMachineDetail(plant);
-  await pressLabel(app, 'Downtime · 1');
+  await app.press('Downtime · 1', 'tab');
 
   expect(
     await app.findByLabelText(
       /^Unexplained, No operator · CNC-04 · Morning, .*Machine signal, 47 h$/,
     ),
   ).toBeOnTheScreen();
+});
+
+test('a stop of more than a day shows the dates of its start and end', async () => {
+  const plant = await createFloorPlant();
+  await plant.addDowntime({ startedAgo: 2 * DAY_MINUTES, endedAgo: 60 });
+  const app = await renderMachineDetail(plant);
+  await app.press('Downtime · 1', 'tab');
+
+  const dateTime = /\w{3},? \d+ \w+ \d\d:\d\d/.source;
+  expect(await app.findByText(new RegExp(`^${dateTime}–${dateTime} · `))).toBeOnTheScreen();
 });
 
 test('the calendar opens an earlier day', async () => {
@@ -73,6 +79,6 @@ test('the calendar opens an earlier day', async () => {
 
 test('the arrow steps back to the night shift', async () => {
   const app = await renderMachineDetail(await createFloorPlant());
-  await pressLabel(app, 'Previous shift');
+  await app.press('Previous shift');
   expect(await app.findByText('Night shift')).toBeOnTheScreen();
 });

@@ -1,20 +1,20 @@
 import { waitFor } from '@testing-library/react-native';
 import { WORK_HISTORY_PAGE_SIZE } from '../../../services/api/workHistory.js';
 import { createFloorPlant } from '../../../test-utils/floorPlant.js';
-import { pickPlantTime, pressLabel } from '../../../test-utils/floorScreens.js';
+import { disconnectUntilStale, pickPlantTime } from '../../../test-utils/floorScreens.js';
 import { renderStaffApp } from '../../../test-utils/renderApp.jsx';
 
 const DAY_MINUTES = 24 * 60;
 
 async function renderOperators(plant, role = 'supervisor') {
   const app = await renderStaffApp(plant, role);
-  await pressLabel(app, 'Operators');
+  await app.press('Operators', 'tab');
   return app;
 }
 
 async function renderWorkHistory(plant, role) {
   const app = await renderOperators(plant, role);
-  await pressLabel(app, /^Priya Nair/);
+  await app.press(/^Priya Nair/);
   return app;
 }
 
@@ -37,6 +37,13 @@ describe('Operators', () => {
 
     expect(await app.findByText('Anna Kowalska')).toBeOnTheScreen();
     expect(app.queryByText('Priya Nair')).not.toBeOnTheScreen();
+  });
+
+  test('says when it was last updated while there is no connection', async () => {
+    const app = await renderOperators(await createFloorPlant());
+    await app.findByText('Priya Nair');
+    await disconnectUntilStale(app);
+    expect(app.getByText(/^Last updated/)).toBeOnTheScreen();
   });
 });
 
@@ -65,13 +72,23 @@ describe('work history', () => {
     expect(await app.findByText(/Approved by Alex Novak$/)).toBeOnTheScreen();
   });
 
+  test('after midnight, "Today" has the session of the night shift in progress', async () => {
+    const plant = await createFloorPlant({ localHour: 1 });
+    await plant.addSession({ startedAgo: 180 });
+    const app = await renderWorkHistory(plant);
+    await app.press('Today', 'tab');
+    await app.findByRole('tab', { name: 'Today', selected: true });
+
+    expect(await app.findByLabelText(/^Session on CNC-04/)).toBeOnTheScreen();
+  });
+
   test('a custom range reaches earlier sessions', async () => {
     const plant = await createFloorPlant();
     const startedAgo = 40 * DAY_MINUTES;
     await plant.addSession({ startedAgo, endedAgo: startedAgo - 60 });
     const app = await renderWorkHistory(plant);
     await app.findByText('No check-ins in this period');
-    await pressLabel(app, 'Custom');
+    await app.press('Custom', 'tab');
     await pickPlantTime(app, plant, 'From', plant.getTimeAgo(startedAgo));
 
     expect(await app.findByLabelText(/^Session on CNC-04/)).toBeOnTheScreen();
@@ -98,7 +115,7 @@ describe('work history', () => {
     const app = await renderWorkHistory(plant);
     await app.findByLabelText(/^Session on/);
     app.device.setOnline(false);
-    await pressLabel(app, '30 days');
+    await app.press('30 days', 'tab');
     await app.findByText('No connection');
     app.device.setOnline(true);
 
@@ -107,7 +124,7 @@ describe('work history', () => {
 
   test('a supervisor goes on to face enrolment', async () => {
     const app = await renderWorkHistory(await createFloorPlant());
-    await pressLabel(app, /^Enrol face/);
+    await app.press(/^Enrol face/);
     expect(await app.findByText('Tell the operator')).toBeOnTheScreen();
   });
 

@@ -3,15 +3,15 @@ import { createFloorPlant } from '../../../test-utils/floorPlant.js';
 import {
   expectStoredFields,
   pickPlantTime,
-  pressLabel,
-  pressLabels,
+  pressButtons,
+  selectOption,
   submitCorrection,
 } from '../../../test-utils/floorScreens.js';
 import { renderStaffApp } from '../../../test-utils/renderApp.jsx';
 
 async function renderReviewList(plant, role = 'supervisor') {
   const app = await renderStaffApp(plant, role);
-  await pressLabel(app, '1 item to review');
+  await app.press('1 item to review');
   return app;
 }
 
@@ -33,13 +33,9 @@ test('an item says in plain words what it is and why it is there', async () => {
 test('an entry is accepted onto another card', async () => {
   const { app, plant, item } = await renderRefusedEntry();
   const otherCard = await plant.addRecord('jobCards', { operation: 'Facing' });
-  await pressLabels(app, [
-    /^50 good/,
-    'Accept',
-    'Job card',
-    /^WO-1042 · Facing/,
-    'Accept this item',
-  ]);
+  await pressButtons(app, [/^50 good/, 'Accept']);
+  await selectOption(app, 'Job card', /^WO-1042 · Facing/);
+  await app.press('Accept this item');
   await expectStoredFields(plant, 'productionEntries', item, {
     good: 50,
     job_card_id: otherCard.id,
@@ -52,9 +48,9 @@ test('an entry from the year 2000 is accepted with a corrected time', async () =
     now: Date.UTC(2000, 0, 1),
   });
   const recordedAt = plant.getTimeAgo(40);
-  await pressLabels(app, [/^50 good/, 'Accept']);
+  await pressButtons(app, [/^50 good/, 'Accept']);
   await pickPlantTime(app, plant, 'Time', recordedAt);
-  await pressLabel(app, 'Accept this item');
+  await app.press('Accept this item');
   await expectStoredFields(plant, 'productionEntries', item, {
     recorded_at: recordedAt - (recordedAt % MINUTE_MS),
   });
@@ -62,7 +58,7 @@ test('an entry from the year 2000 is accepted with a corrected time', async () =
 
 test('a discarded item says who discarded it and why', async () => {
   const { app } = await renderRefusedEntry();
-  await pressLabels(app, [/^50 good/, 'Discard']);
+  await pressButtons(app, [/^50 good/, 'Discard']);
   await submitCorrection(app, 'Discard this item', 'Logged again by hand');
   expect(
     await app.findByText(/^Discarded · Dana Morris · .* · Logged again by hand$/),
@@ -83,7 +79,7 @@ test("discarding the server's flag voids the entry", async () => {
     record,
   });
   const app = await renderReviewList(plant);
-  await pressLabels(app, [/^70 good/, 'Discard']);
+  await pressButtons(app, [/^70 good/, 'Discard']);
   await submitCorrection(app, 'Discard this item');
   await expectStoredFields(plant, 'productionEntries', record, { status: 'voided' });
 });
@@ -91,14 +87,14 @@ test("discarding the server's flag voids the entry", async () => {
 test('an unreadable item can only be discarded', async () => {
   const { app, plant, item } = await renderRefusedEntry();
   await plant.updateRecord('reviewItems', item.id, { cause: 'damaged', operation_json: '{"cli' });
-  await pressLabel(app, /^Unreadable record/);
+  await app.press(/^Unreadable record/);
   await app.findByText('Discard');
   expect(app.queryByText('Accept')).not.toBeOnTheScreen();
 });
 
 test('a manager can neither accept nor discard', async () => {
   const { app } = await renderRefusedEntry({ role: 'manager' });
-  await pressLabel(app, /^50 good/);
+  await app.press(/^50 good/);
   await app.findByLabelText('Machine, CNC-04');
   expect(app.queryByText(/^(Accept|Discard)$/)).not.toBeOnTheScreen();
 });

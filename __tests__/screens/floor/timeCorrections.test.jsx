@@ -3,9 +3,9 @@ import { createFloorPlant } from '../../../test-utils/floorPlant.js';
 import {
   expectStoredFields,
   pickPlantTime,
-  pressLabel,
-  pressLabels,
+  pressButtons,
   renderMachineDetail,
+  selectOption,
   submitCorrection,
 } from '../../../test-utils/floorScreens.js';
 import { renderStaffApp } from '../../../test-utils/renderApp.jsx';
@@ -20,7 +20,8 @@ async function renderStop(fields) {
 
 async function renderEndedStopDetail() {
   const context = await renderStop({ startedAgo: 60, endedAgo: 30 });
-  await pressLabels(context.app, ['Downtime · 1', /^Unexplained, /]);
+  await context.app.press('Downtime · 1', 'tab');
+  await context.app.press(/^Unexplained, /);
   return context;
 }
 
@@ -28,13 +29,15 @@ async function renderSessionDetail(fields) {
   const plant = await createFloorPlant();
   const session = await plant.addSession(fields);
   const app = await renderMachineDetail(plant);
-  await pressLabels(app, ['Check-ins · 1', /^Priya Nair, .*Face match 87%/]);
+  await app.press('Check-ins · 1', 'tab');
+  await app.press(/^Priya Nair, .*Face match 87%/);
   return { plant, session, app };
 }
 
 test('an unexplained stop gets a reason', async () => {
   const { app, plant, event } = await renderStop();
-  await pressLabels(app, ['Explain stop', 'Downtime reason', 'Maintenance']);
+  await app.press('Explain stop');
+  await selectOption(app, 'Downtime reason', 'Maintenance');
   await submitCorrection(app, 'Save reason');
   await expectStoredFields(plant, 'downtimeEvents', event, {
     reason_id: plant.reasons.maintenance.id,
@@ -44,7 +47,7 @@ test('an unexplained stop gets a reason', async () => {
 
 test('an open stop is ended now', async () => {
   const { app, plant, event } = await renderStop();
-  await pressLabel(app, 'End stop');
+  await app.press('End stop');
   await submitCorrection(app, 'End this stop');
   await expectStoredFields(plant, 'downtimeEvents', event, { end_at: expect.any(Number) });
 });
@@ -52,7 +55,7 @@ test('an open stop is ended now', async () => {
 test("a stop's start is picked in the plant's time zone, and its end keeps its seconds", async () => {
   const { app, plant, event } = await renderEndedStopDetail();
   const startAt = toWholeMinute(plant.getTimeAgo(90));
-  await pressLabel(app, 'Correct time');
+  await app.press('Correct time');
   await pickPlantTime(app, plant, 'Start time', startAt);
   await submitCorrection(app, 'Save changes');
   await expectStoredFields(plant, 'downtimeEvents', event, {
@@ -63,7 +66,7 @@ test("a stop's start is picked in the plant's time zone, and its end keeps its s
 
 test('an end before the start is refused', async () => {
   const { app, plant } = await renderEndedStopDetail();
-  await pressLabel(app, 'Correct time');
+  await app.press('Correct time');
   await pickPlantTime(app, plant, 'End time', plant.getTimeAgo(90));
   await submitCorrection(app, 'Save changes');
   expect(await app.findByText('The end must be after the start.')).toBeOnTheScreen();
@@ -71,7 +74,7 @@ test('an end before the start is refused', async () => {
 
 test('a stop is voided', async () => {
   const { app, plant, event } = await renderEndedStopDetail();
-  await pressLabel(app, 'Void stop');
+  await app.press('Void stop');
   await submitCorrection(app, 'Void this stop');
   await expectStoredFields(plant, 'downtimeEvents', event, { status: 'voided' });
 });
@@ -79,7 +82,7 @@ test('a stop is voided', async () => {
 test('an operator is checked out at an earlier time', async () => {
   const { app, plant, session } = await renderSessionDetail();
   const checkOutAt = toWholeMinute(plant.getTimeAgo(45));
-  await pressLabel(app, 'Check out');
+  await app.press('Check out');
   await pickPlantTime(app, plant, 'Check-out time', checkOutAt);
   await submitCorrection(app, 'Check operator out');
   await expectStoredFields(plant, 'checkSessions', session, {
@@ -90,7 +93,7 @@ test('an operator is checked out at an earlier time', async () => {
 
 test('a corrected check-in time shows in the history', async () => {
   const { app, plant } = await renderSessionDetail({ endedAgo: 10 });
-  await pressLabel(app, 'Correct time');
+  await app.press('Correct time');
   await pickPlantTime(app, plant, 'Check-in time', plant.getTimeAgo(180));
   await submitCorrection(app, 'Save changes');
   expect(
@@ -105,7 +108,9 @@ test('a finished card is reopened', async () => {
     completed_at: plant.getTimeAgo(5),
   });
   const app = await renderStaffApp(plant, 'supervisor');
-  await pressLabels(app, [/^Job cards/, 'Recently finished', /^WO-1042/, 'Reopen card']);
+  await app.press(/^Job cards/);
+  await app.press('Recently finished', 'tab');
+  await pressButtons(app, [/^WO-1042/, 'Reopen card']);
   await submitCorrection(app, 'Reopen this card');
   await expectStoredFields(plant, 'jobCards', plant.jobCard, {
     status: 'paused',

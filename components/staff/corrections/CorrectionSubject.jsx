@@ -1,7 +1,5 @@
-import {
-  useRecentTimeFormatter,
-  useRecordTexts,
-} from '../../../hooks/staff/records/useRecordTexts.js';
+import { useRecentTimeFormatter } from '../../../hooks/staff/records/useRecentTimeFormatter.js';
+import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
 import { useReviewTexts } from '../../../hooks/staff/review/useReviewTexts.js';
 import { getJobCardTitle, joinTextParts } from '../../../utils/textParts.js';
 import { Card } from '../../common/Card.jsx';

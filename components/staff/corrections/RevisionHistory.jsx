@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme.js';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useJobCardTitle } from '../../../hooks/staff/records/useJobCardTitle.js';
-import {
-  useRecentTimeFormatter,
-  useRecordTexts,
-} from '../../../hooks/staff/records/useRecordTexts.js';
+import { useRecentTimeFormatter } from '../../../hooks/staff/records/useRecentTimeFormatter.js';
+import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
 import { listRevisionChanges } from '../../../utils/floor/revisionHistory.js';
 import { joinTextParts } from '../../../utils/textParts.js';
 import { AppIcon } from '../../common/AppIcon.jsx';

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme.js';
 import { useOpenRecord } from '../../../hooks/staff/records/useOpenRecord.js';
-import {
-  useRecentTimeFormatter,
-  useRecordTexts,
-} from '../../../hooks/staff/records/useRecordTexts.js';
+import { useRecentTimeFormatter } from '../../../hooks/staff/records/useRecentTimeFormatter.js';
+import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
 import { getJobCardTitle, joinSpokenParts, joinTextParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { ProgressBar } from '../../common/ProgressBar.jsx';

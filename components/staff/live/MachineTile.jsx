@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MACHINE_STATUS_STYLES } from '../../../constants/machineStatuses.js';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
-import { useLastSeenText } from '../../../hooks/staff/records/useRecordTexts.js';
+import { useLastSeenText } from '../../../hooks/staff/live/useLastSeenText.js';
 import { joinSpokenParts, joinTextParts } from '../../../utils/textParts.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';

@@ -1,3 +1,4 @@
+import { QUANTITY_FIELDS } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme.js';
@@ -7,14 +8,8 @@ import { Card } from '../../common/Card.jsx';
 import { PerformanceFigures } from '../records/PerformanceFigures.jsx';
 import { StatusBreakdown } from './StatusBreakdown.jsx';
 
-const isEmptyTotal = (total) =>
-  total.planned_min +
-    total.planned_downtime_min +
-    total.good +
-    total.rejected +
-    total.rework +
-    total.scrap ===
-  0;
+const ACTIVITY_FIELDS = ['planned_min', 'planned_downtime_min', ...QUANTITY_FIELDS];
+const isEmptyTotal = (total) => ACTIVITY_FIELDS.every((field) => total[field] === 0);
 
 export function ShiftSummaryCard({ board, isWide }) {
   const { t } = useTranslation('floor');

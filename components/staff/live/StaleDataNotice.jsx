@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRecentTimeFormatter } from '../../../hooks/staff/records/useRecordTexts.js';
+import { useRecentTimeFormatter } from '../../../hooks/staff/records/useRecentTimeFormatter.js';
 import { NoticeBanner } from '../../common/NoticeBanner.jsx';
 
 /** Shows nothing while `lastUpdatedAt` is null. */

@@ -11,8 +11,8 @@ export function WorkHistoryFooter({ history }) {
   const getMessageText = useMessageText();
   return (
     <View style={styles.footer}>
-      {history.laterError && (
-        <NoticeBanner tone="down" message={getMessageText(history.laterError)} />
+      {history.updateError && (
+        <NoticeBanner tone="down" message={getMessageText(history.updateError)} />
       )}
       {history.hasNextPage && (
         <AppButton

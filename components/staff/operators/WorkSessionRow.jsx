@@ -20,18 +20,16 @@ export function WorkSessionRow({ session, entries, downtimeEvents }) {
   const cardTitles = useJobCardTitles(cards.map(({ jobCardId }) => jobCardId));
   const machineCode = texts.getMachineCode(session.machine_id);
 
-  const highlights = [
-    ...cards.map(({ quantities }, index) => ({
-      label: cardTitles[index],
-      value: texts.getQuantitiesText(quantities),
-    })),
-    ...[
-      [t('workHistory.downtime'), stopDurations.unplannedMs],
-      [t('workHistory.plannedStops'), stopDurations.plannedMs],
-    ]
-      .filter(([, stopMs]) => stopMs > 0)
-      .map(([label, stopMs]) => ({ label, value: texts.formatShortDuration(stopMs) })),
-  ];
+  const cardHighlights = cards.map(({ quantities }, index) => ({
+    label: cardTitles[index],
+    value: texts.getQuantitiesText(quantities),
+  }));
+  const stopHighlights = [
+    { label: t('workHistory.downtime'), stopMs: stopDurations.unplannedMs },
+    { label: t('workHistory.plannedStops'), stopMs: stopDurations.plannedMs },
+  ]
+    .filter(({ stopMs }) => stopMs > 0)
+    .map(({ label, stopMs }) => ({ label, value: texts.formatShortDuration(stopMs) }));
 
   return (
     <RecordRow
@@ -47,7 +45,7 @@ export function WorkSessionRow({ session, entries, downtimeEvents }) {
           texts.getCheckInMethodText(session),
         ]),
       ]}
-      highlights={highlights}
+      highlights={[...cardHighlights, ...stopHighlights]}
       time={texts.formatShortDuration(durationMs)}
     />
   );

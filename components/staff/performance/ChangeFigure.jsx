@@ -1,7 +1,6 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLocale } from '../../../hooks/common/useLocale.js';
+import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { TonePill } from '../../common/TonePill.jsx';
@@ -12,20 +11,16 @@ const DIRECTIONS = {
   1: { name: 'up', icon: 'arrow-up', tone: 'running' },
 };
 
-/** Returns the change between two ratios in percentage points, or null when either is missing. */
+/** Returns the change between two ratios in percentage points, or null when either is null. */
 export function getChangePoints(ratio, previousRatio) {
-  if (ratio === null || (previousRatio ?? null) === null) return null;
+  if (ratio === null || previousRatio === null) return null;
   return Math.round((ratio - previousRatio) * 1000) / 10;
 }
 
 /** An arrow and a number of percentage `points`, as a pill or as small text. */
 export function ChangeFigure({ points, isPill = false }) {
   const { t } = useTranslation('performance');
-  const { localeTag } = useLocale();
-  const value = useMemo(
-    () => Math.abs(points).toLocaleString(localeTag, { minimumFractionDigits: 1 }),
-    [localeTag, points],
-  );
+  const value = useFormatters().formatTenths(Math.abs(points));
   const { name, icon, tone } = DIRECTIONS[Math.sign(points)];
 
   return (

@@ -26,7 +26,7 @@ function ExportSheet({ report, onClose }) {
   const { mutate, isPending, variables: pendingKind, error } = useReportExport(report);
 
   return (
-    <ModalSheet visible title={t('export.title')} onClose={onClose}>
+    <ModalSheet title={t('export.title')} onClose={onClose}>
       <AppText variant="caption" color="textSecondary">
         {t('export.caption', { period: getPeriodName(report.request) })}
       </AppText>

@@ -6,7 +6,7 @@ import { useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { AppText } from '../../common/AppText.jsx';
 import { ModalSheet } from '../../common/ModalSheet.jsx';
 
-/** Returns each step's `{ field, working, result }`, with the numbers of `figures` filled in. */
+/** Returns each step's `{ field, expression, result }`, with the numbers of `figures` filled in. */
 function listFormulaSteps(figures, { formatMinutes, formatNumber, formatPercent }) {
   const formatDurations = (...durations) => durations.map(formatMinutes);
   const { planned_min: plannedMin, run_min: runMin, good, rework } = figures;
@@ -14,7 +14,7 @@ function listFormulaSteps(figures, { formatMinutes, formatNumber, formatPercent 
   const totalCount = getTotalCount(figures);
   const factors = [figures.availability, figures.performance, figures.quality];
 
-  const workings = {
+  const expressions = {
     planned_min: formatDurations(shiftMin, figures.break_min, figures.planned_downtime_min).join(
       ' − ',
     ),
@@ -25,9 +25,9 @@ function listFormulaSteps(figures, { formatMinutes, formatNumber, formatPercent 
     oee: factors.map(formatPercent).join(' × '),
     first_pass_yield: [good, totalCount + rework].map(formatNumber).join(' ÷ '),
   };
-  return Object.entries(workings).map(([field, working]) => ({
+  return Object.entries(expressions).map(([field, expression]) => ({
     field,
-    working,
+    expression,
     result: (field.endsWith('_min') ? formatMinutes : formatPercent)(figures[field]),
   }));
 }
@@ -38,11 +38,11 @@ export function FormulaSheet({ figures, onClose }) {
   const steps = listFormulaSteps(figures, useFormatters());
 
   return (
-    <ModalSheet visible title={t('formula.title')} onClose={onClose}>
+    <ModalSheet title={t('formula.title')} onClose={onClose}>
       <AppText variant="caption" color="textSecondary">
         {t('formula.counted', { count: figures.occurrence_count })}. {t('formula.countingRule')}
       </AppText>
-      {steps.map(({ field, working, result }) => (
+      {steps.map(({ field, expression, result }) => (
         <View key={field} accessible style={[styles.step, field === 'oee' && styles.mainStep]}>
           <View style={styles.heading}>
             <AppText variant="label" style={styles.name}>
@@ -56,7 +56,7 @@ export function FormulaSheet({ figures, onClose }) {
             {t(`formula.${field}`)}
           </AppText>
           <AppText variant="caption" weight="medium" tabular>
-            {working}
+            {expression}
           </AppText>
         </View>
       ))}

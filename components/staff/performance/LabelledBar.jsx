@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme.js';
+import { joinSpokenParts, joinTextParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { ProgressBar } from '../../common/ProgressBar.jsx';
 
 /** A name and its `value` above a bar. `tag` follows the name, and `note` follows the bar. */
 export function LabelledBar({ name, tag, value, note, ratio, tone }) {
-  const label = [name, tag, value, note].filter(Boolean).join(', ');
+  const label = joinSpokenParts([name, tag, value, note]);
   return (
     <View accessible aria-label={label} style={styles.item}>
       <View style={styles.line}>
         <AppText variant="caption" weight="medium" numberOfLines={2} style={styles.fill}>
-          {name}
-          {tag ? <AppText variant="caption" color="textMuted">{` · ${tag}`}</AppText> : null}
+          {joinTextParts([name, tag])}
         </AppText>
         <AppText variant="caption" weight="semibold" tabular>
           {value}

@@ -53,7 +53,7 @@ export function OeeSummaryCard({ report, previousTotal }) {
   const styles = useThemedStyles(createStyles);
   const [showsFormula, setShowsFormula] = useState(false);
   const { total, request } = report;
-  const oeePoints = getChangePoints(total.oee, previousTotal?.oee);
+  const oeePoints = getChangePoints(total.oee, previousTotal?.oee ?? null);
   const statistics = {
     good: formatNumber(total.good),
     unplanned_downtime_min: formatMinutes(total.unplanned_downtime_min),

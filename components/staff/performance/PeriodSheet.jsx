@@ -20,7 +20,6 @@ export function PeriodSheet({ period, maxDate, onSelect, onClose }) {
 
   return (
     <ModalSheet
-      visible
       title={t('period.title')}
       onClose={onClose}
       footer={<AppButton label={t('period.apply')} onPress={() => form.submitForm()} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
+import { joinTextParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { ChartCard } from './ChartCard.jsx';
 
@@ -23,10 +24,10 @@ export function PlannedTimeCard({ figures }) {
     share: minutesByPart[name] / figures.planned_min,
     backgroundColor: tones[tone].chart,
   }));
-  const caption = [
+  const caption = joinTextParts([
     formatMinutes(figures.planned_min),
     t('formula.counted', { count: figures.occurrence_count }),
-  ].join(' · ');
+  ]);
 
   return (
     <ChartCard title={t('figures.planned_min')} caption={caption}>

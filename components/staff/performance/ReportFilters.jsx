@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { useReportNames } from '../../../hooks/staff/performance/useReportNames.js';
 import { usePlantData } from '../../../hooks/staff/usePlantData.js';
-import { compareNames } from '../../../utils/performance/rowSorting.js';
+import { sortByText } from '../../../utils/textSorting.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { ChoiceSheet } from '../../common/ChoiceSheet.jsx';
@@ -24,9 +24,10 @@ function FilterChip({ grouping, records, value, onChange }) {
 
   const listOptions = () => [
     { value: undefined, label: allLabel },
-    ...records
-      .map(({ id }) => ({ value: id, label: getGroupName(grouping, id) }))
-      .sort((first, second) => compareNames(first.label, second.label)),
+    ...sortByText(
+      records.map(({ id }) => ({ value: id, label: getGroupName(grouping, id) })),
+      'label',
+    ),
   ];
 
   return (
@@ -51,7 +52,6 @@ function FilterChip({ grouping, records, value, onChange }) {
       </TouchSurface>
       {isOpen && (
         <ChoiceSheet
-          visible
           title={title}
           options={listOptions()}
           value={value}

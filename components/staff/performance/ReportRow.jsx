@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
+import { joinSpokenParts } from '../../../utils/textParts.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { ProgressBar } from '../../common/ProgressBar.jsx';
@@ -16,8 +17,8 @@ export const TABLE_COLUMNS = [
   { field: 'unplanned_downtime_min', tone: 'down', isRatio: false, weight: 1.15 },
 ];
 
-/** `largestValues` has the table's largest value of each column that is not a ratio. */
-export function ReportRow({ row, largestValues, onPress }) {
+/** `maxValues` has the table's largest value of each column that is not a ratio. */
+export function ReportRow({ row, maxValues, onPress }) {
   const { t } = useTranslation('performance');
   const { formatNumber, formatPercent } = useFormatters();
   const styles = useThemedStyles(createStyles);
@@ -28,14 +29,14 @@ export function ReportRow({ row, largestValues, onPress }) {
       : {
           ...column,
           text: formatNumber(Math.round(value)),
-          ratio: value / (largestValues[column.field] || 1),
+          ratio: value / (maxValues[column.field] || 1),
         };
   });
-  const label = [
+  const label = joinSpokenParts([
     row.name,
     `${t('figures.oee')} ${formatPercent(row.oee)}`,
     ...cells.map(({ field, text }) => `${t(`table.spoken.${field}`)} ${text}`),
-  ].join(', ');
+  ]);
 
   return (
     <TouchSurface label={label} onPress={onPress} style={styles.row}>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { useReportNames } from '../../../hooks/staff/performance/useReportNames.js';
 import { PERFORMANCE_ROUTES } from '../../../navigation/routes/performanceRoutes.js';
-import { SORT_FIELDS, sortReportRows } from '../../../utils/performance/rowSorting.js';
+import { getInitialSort, sortReportRows } from '../../../utils/performance/rowSorting.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';
@@ -19,13 +19,13 @@ function SortHeader({ field, title, spokenName = title, variant, sort, onSort, s
   const { t } = useTranslation('performance');
   const styles = useThemedStyles(createStyles);
   const isActive = sort.field === field;
-  const state = isActive ? (sort.isDescending ? 'descending' : 'ascending') : 'inactive';
-  const isDescending = isActive ? !sort.isDescending : SORT_FIELDS[field].isDescending;
+  const direction = sort.isDescending ? 'descending' : 'ascending';
+  const nextSort = isActive ? { field, isDescending: !sort.isDescending } : getInitialSort(field);
 
   return (
     <TouchSurface
-      label={t(`table.sort.${state}`, { name: spokenName })}
-      onPress={() => onSort({ field, isDescending })}
+      label={t(`table.sort.${isActive ? direction : 'inactive'}`, { name: spokenName })}
+      onPress={() => onSort(nextSort)}
       style={[styles.header, style]}
     >
       <AppText
@@ -50,14 +50,14 @@ export function ReportTable({ report }) {
   const navigation = useNavigation();
   const { getGroupName } = useReportNames();
   const styles = useThemedStyles(createStyles);
-  const [sort, setSort] = useState({ field: 'oee', ...SORT_FIELDS.oee });
+  const [sort, setSort] = useState(getInitialSort('oee'));
   const { request } = report;
 
   const rows = useMemo(() => {
     const addName = (row) => ({ ...row, name: getGroupName(request.groupBy, row.id) });
     return sortReportRows(report.rows.map(addName), sort);
   }, [report.rows, request.groupBy, getGroupName, sort]);
-  const largestValues = Object.fromEntries(
+  const maxValues = Object.fromEntries(
     TABLE_COLUMNS.map(({ field }) => [field, Math.max(...rows.map((row) => row[field]))]),
   );
   const sortProps = { sort, onSort: setSort };
@@ -95,7 +95,7 @@ export function ReportTable({ report }) {
           <ReportRow
             key={String(row.id)}
             row={row}
-            largestValues={largestValues}
+            maxValues={maxValues}
             onPress={() =>
               navigation.push(PERFORMANCE_ROUTES.rowDetail, { request, rowId: row.id })
             }

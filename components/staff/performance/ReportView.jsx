@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../../constants/theme.js';
-import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useReportNames } from '../../../hooks/staff/performance/useReportNames.js';
+import { useRecentTimeFormatter } from '../../../hooks/staff/records/useRecentTimeFormatter.js';
 import { EmptyState } from '../../common/EmptyState.jsx';
 import { NoticeBanner } from '../../common/NoticeBanner.jsx';
 import { QueryStateView } from '../../common/QueryStateView.jsx';
@@ -35,7 +35,7 @@ function CappedPerformanceNotice({ report }) {
 
 function ReportContent({ query, groupings, groupBy, onGroupByChange }) {
   const { t } = useTranslation('performance');
-  const { formatTime } = useFormatters();
+  const formatRecentTime = useRecentTimeFormatter();
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
   const { report, previousTotal, isPlaceholder } = query;
   const columnStyle = [styles.column, hasTwoColumns && styles.halfColumn];
@@ -56,7 +56,7 @@ function ReportContent({ query, groupings, groupBy, onGroupByChange }) {
           <NoticeBanner
             tone="idle"
             icon="cloud-offline-outline"
-            title={t('refreshFailed.title', { time: formatTime(report.computed_at) })}
+            title={t('refreshFailed.title', { time: formatRecentTime(report.computed_at) })}
             message={t('refreshFailed.message')}
             onPress={() => query.retry()}
           />

@@ -218,6 +218,11 @@ export const scenes = {
     await capture(page, 'machine-offline', ONE_SHOT);
     await goBack(page);
     await capture(page, 'live-stale', ONE_SHOT);
+    await clickControl(page, 'Operators', 'tab');
+    await waitForText(page, 'Priya Nair');
+    await page.clock.setSystemTime(Date.now() + 4 * MINUTE_MS);
+    await page.getByText('Last updated').nth(1).waitFor();
+    await capture(page, 'operators-stale', ONE_SHOT);
   },
 
   async loading({ openApp, capture }) {

@@ -1,4 +1,4 @@
-import { addDaysToDate, toLocalDate, toTimestamp } from '@shiftmark/domain';
+import { addDaysToDate, MINUTE_MS, toLocalDate, toTimestamp } from '@shiftmark/domain';
 import { rebuildPlantRollups } from '../../../functions/performance/rebuildPlantRollups.js';
 import { runWithoutTriggers } from '../../../scripts/lib/emulators.js';
 import { buildEntry, buildSession } from '../../../test-utils/performanceRecords.js';
@@ -25,8 +25,8 @@ async function scrollTo(page, text) {
   await target.evaluate((element) => element.parentElement.parentElement.scrollIntoView());
 }
 
-/** A plant whose long names, large counts and slow cycle time strain the layout. */
-async function createStrainedPlant() {
+/** A plant with long names, large counts and a cycle time that caps Performance. */
+async function createLongNamePlant() {
   const now = Date.now();
   const toTime = (time) => toTimestamp(addDaysToDate(toLocalDate(now, 'UTC'), -2), time, 'UTC');
   return runWithoutTriggers(async () => {
@@ -106,7 +106,7 @@ export const scenes = {
   },
 
   async longNames({ openApp, capture }) {
-    const account = await createStaffAccount(await createStrainedPlant(), 'manager');
+    const account = await createStaffAccount(await createLongNamePlant(), 'manager');
     const page = await openPerformance(openApp, account);
     await waitForReport(page);
     await capture(page, 'capped', { schemes: ['light'] });
@@ -116,6 +116,16 @@ export const scenes = {
     await capture(page, 'long-names', { schemes: ['light'] });
     await scrollTo(page, 'Where the time went');
     await capture(page, 'long-reasons', ONE_SHOT);
+  },
+
+  async refreshFailed({ openApp, capture }) {
+    const account = await createStaffAccount(await createLongNamePlant(), 'manager');
+    const page = await openPerformance(openApp, account, (newPage) => newPage.clock.install());
+    await waitForReport(page);
+    await page.route(CALLABLE_URL, (route) => route.abort());
+    await page.clock.fastForward(MINUTE_MS);
+    await waitForText(page, 'Figures as of');
+    await capture(page, 'refresh-failed');
   },
 
   async states({ openApp, capture }) {

@@ -4,6 +4,7 @@ import {
   buildTimelineSegments,
   getLastActivityAt,
   getSessionEndAt,
+  getTotalCount,
   sumEntryQuantities,
 } from '@shiftmark/domain';
 import { useMemo } from 'react';
@@ -34,15 +35,15 @@ export function usePeriodOutput({ machine, period, records, now }) {
     });
   }, [startAt, endAt, now, entries, sessions, downtimeEvents, runIntervals, machine.signal]);
 
-  const { good, rejected, scrap } = sumEntryQuantities(
+  const quantities = sumEntryQuantities(
     entries.filter((entry) => startAt <= entry.recorded_at && entry.recorded_at < endAt),
   );
   return {
     segments,
     hourlyOutput: buildHourlyOutput({ startAt, endAt, entries }),
     oee: total?.oee ?? null,
-    good,
-    loggedCount: good + rejected + scrap,
+    good: quantities.good,
+    loggedCount: getTotalCount(quantities),
     machineCount,
   };
 }

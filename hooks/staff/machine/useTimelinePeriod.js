@@ -2,22 +2,22 @@ import { findTimelinePeriod, listTimelinePeriods } from '@shiftmark/domain';
 import { useMemo, useState } from 'react';
 import { useShiftCalendar } from '../performance/useShiftCalendar.js';
 
-/** Holds the shift, or gap between shifts, on screen. It follows `now` until another is chosen. */
+/** Holds the shift, or gap between shifts, on screen. It follows `now` until another is selected. */
 export function useTimelinePeriod(now) {
   const calendar = useShiftCalendar();
-  const [chosenAt, setChosenAt] = useState(null);
+  const [selectedAt, setSelectedAt] = useState(null);
   const current = useMemo(
     () => findTimelinePeriod({ ...calendar, timestamp: now }),
     [calendar, now],
   );
-  const chosen = useMemo(
-    () => (chosenAt === null ? null : findTimelinePeriod({ ...calendar, timestamp: chosenAt })),
-    [calendar, chosenAt],
+  const selected = useMemo(
+    () => (selectedAt === null ? null : findTimelinePeriod({ ...calendar, timestamp: selectedAt })),
+    [calendar, selectedAt],
   );
-  const { period, day } = chosen ?? current;
+  const { period, day } = selected ?? current;
 
   const showPeriodAt = (timestamp) =>
-    setChosenAt(timestamp < current.period.start_at ? timestamp : null);
+    setSelectedAt(timestamp < current.period.start_at ? timestamp : null);
 
   function showDate(date) {
     const periods = listTimelinePeriods({ ...calendar, date });
@@ -29,7 +29,7 @@ export function useTimelinePeriod(now) {
     period,
     day,
     currentDate: current.day.date,
-    isCurrent: chosen === null,
+    isCurrent: selected === null,
     showPrevious: () => showPeriodAt(period.start_at - 1),
     showNext: () => showPeriodAt(period.end_at),
     showDate,

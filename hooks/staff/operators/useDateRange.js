@@ -1,31 +1,34 @@
-import { addDaysToDate, MINUTE_MS, toLocalDate } from '@shiftmark/domain';
+import { MINUTE_MS, resolvePresetPeriod, toLocalDate } from '@shiftmark/domain';
 import { useState } from 'react';
 import { useNow } from '../../common/useNow.js';
 import { useShiftCalendar } from '../performance/useShiftCalendar.js';
 
-const PRESET_DAY_COUNTS = { today: 1, week: 7, month: 30 };
-export const DATE_RANGE_PRESETS = [...Object.keys(PRESET_DAY_COUNTS), 'custom'];
+export const DATE_RANGE_PRESETS = ['today', 'week', 'month', 'custom'];
 
-/** Holds an inclusive range of plant-local dates: a preset that ends today, or a custom one. */
+/**
+ * Holds an inclusive range of plant-local dates: a preset that ends today, or a custom one. A preset
+ * starts where a report's does, so after midnight 'today' includes the night shift in progress.
+ */
 export function useDateRange() {
-  const { timezone } = useShiftCalendar();
-  const today = toLocalDate(useNow(MINUTE_MS), timezone);
-  const [choice, setChoice] = useState({ preset: 'week' });
-  const { preset } = choice;
+  const calendar = useShiftCalendar();
+  const now = useNow(MINUTE_MS);
+  const today = toLocalDate(now, calendar.timezone);
+  const [selection, setSelection] = useState({ preset: 'week' });
+  const { preset } = selection;
   const { fromDate, toDate } =
     preset === 'custom'
-      ? choice
-      : { fromDate: addDaysToDate(today, 1 - PRESET_DAY_COUNTS[preset]), toDate: today };
+      ? selection
+      : { fromDate: resolvePresetPeriod({ preset, ...calendar, now }).fromDate, toDate: today };
 
   return {
     preset,
     fromDate,
     toDate,
     today,
-    setPreset: (value) => setChoice({ preset: value, fromDate, toDate }),
+    setPreset: (value) => setSelection({ preset: value, fromDate, toDate }),
     setFromDate: (date) =>
-      setChoice({ preset, fromDate: date, toDate: date > toDate ? date : toDate }),
+      setSelection({ preset, fromDate: date, toDate: date > toDate ? date : toDate }),
     setToDate: (date) =>
-      setChoice({ preset, fromDate: date < fromDate ? date : fromDate, toDate: date }),
+      setSelection({ preset, fromDate: date < fromDate ? date : fromDate, toDate: date }),
   };
 }

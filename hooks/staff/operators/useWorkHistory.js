@@ -2,19 +2,12 @@ import { addDaysToDate, groupByKey, toLocalDate, toTimestamp } from '@shiftmark/
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchWorkHistoryPage } from '../../../services/api/workHistory.js';
-import { isConnectionError } from '../../../utils/userMessages.js';
 import { useServices } from '../../common/useServices.js';
+import { getFetchStatus, getOfflineRetryInterval } from '../fetchStates.js';
 import { useShiftCalendar } from '../performance/useShiftCalendar.js';
-import { getOfflineRetryInterval } from '../records/offlineRetry.js';
 import { useStaffUser } from '../useStaffUser.js';
 
 export const WORK_HISTORY_QUERY_KEY = ['workHistory'];
-
-function getQueryStatus({ data, error }) {
-  if (data) return 'ready';
-  if (!error) return 'loading';
-  return isConnectionError(error) ? 'offline' : 'error';
-}
 
 /** Pages through an operator's sessions from `fromDate` to `toDate`, as `days` of `{ date, items }`. */
 export function useWorkHistory({ operatorId, fromDate, toDate }) {
@@ -46,13 +39,13 @@ export function useWorkHistory({ operatorId, fromDate, toDate }) {
   }, [history.data, timezone]);
 
   return {
-    query: { status: getQueryStatus(history), error: history.error, retry: history.refetch },
+    query: { status: getFetchStatus(history), error: history.error, retry: history.refetch },
     days,
     isRefreshing: history.isRefetching && !history.error,
     refresh: () => history.refetch(),
     hasNextPage: history.hasNextPage,
     isLoadingNextPage: history.isFetchingNextPage,
-    laterError: history.data ? history.error : null,
+    updateError: history.data ? history.error : null,
     loadNextPage: () => history.fetchNextPage({ cancelRefetch: false }),
   };
 }

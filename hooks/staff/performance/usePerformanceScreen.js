@@ -11,7 +11,7 @@ export function usePerformanceScreen() {
   const calendar = useShiftCalendar();
   const names = useReportNames();
   const now = useNow(MINUTE_MS);
-  const [choice, setChoice] = useState({ preset: 'week' });
+  const [periodSelection, setPeriodSelection] = useState({ preset: 'week' });
   const [filters, setFilters] = useState({});
   const [groupBy, setGroupBy] = useState('machine');
   const [isPickingPeriod, setIsPickingPeriod] = useState(false);
@@ -19,9 +19,9 @@ export function usePerformanceScreen() {
   const resolvePreset = (preset) =>
     resolvePresetPeriod({ preset, ...calendar, shiftId: filters.shift_id, now });
   const { fromDate, toDate, shiftId } =
-    choice.preset === 'custom'
-      ? { ...choice, shiftId: filters.shift_id }
-      : resolvePreset(choice.preset);
+    periodSelection.preset === 'custom'
+      ? { ...periodSelection, shiftId: filters.shift_id }
+      : resolvePreset(periodSelection.preset);
   const request = { fromDate, toDate, groupBy, filters: { ...filters, shift_id: shiftId } };
   const shiftName = shiftId === undefined ? null : names.getGroupName('shift', shiftId);
 
@@ -29,7 +29,7 @@ export function usePerformanceScreen() {
     request,
     query: useComparedReport(request),
     subtitle: joinTextParts([shiftName, names.getPeriodName(request)]),
-    preset: choice.preset,
+    preset: periodSelection.preset,
     today: resolvePreset('today').toDate,
     filters,
     isPickingPeriod,
@@ -37,7 +37,7 @@ export function usePerformanceScreen() {
     closePeriodSheet: () => setIsPickingPeriod(false),
     setFilter: (field, id) => setFilters((current) => ({ ...current, [field]: id })),
     selectPreset: (preset) =>
-      preset === 'custom' ? setIsPickingPeriod(true) : setChoice({ preset }),
-    selectCustomPeriod: (period) => setChoice({ preset: 'custom', ...period }),
+      preset === 'custom' ? setIsPickingPeriod(true) : setPeriodSelection({ preset }),
+    selectCustomPeriod: (period) => setPeriodSelection({ preset: 'custom', ...period }),
   };
 }

@@ -3,8 +3,8 @@ import { countDatesInRange, MINUTE_MS, SECOND_MS } from '@shiftmark/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { callFunction } from '../../../services/api/callFunction.js';
 import { createRollupUpdateQuery } from '../../../services/api/queries/performanceQueries.js';
-import { isConnectionError } from '../../../utils/userMessages.js';
 import { useServices } from '../../common/useServices.js';
+import { getFetchStatus } from '../fetchStates.js';
 import { useLiveQuery } from '../useLiveQuery.js';
 import { usePlantData } from '../usePlantData.js';
 import { useStaffUser } from '../useStaffUser.js';
@@ -26,16 +26,10 @@ function toRequestData({ fromDate, toDate, groupBy, filters }) {
 }
 
 /** A report that reads more rollups refreshes less often, which bounds the reads of an open screen. */
-function getShortestRefreshMs({ fromDate, toDate, filters }, machineCount) {
+function getMinRefreshMs({ fromDate, toDate, filters }, machineCount) {
   const monthCount = Math.ceil(countDatesInRange(fromDate, toDate) / DAYS_PER_ROLLUP);
   const rollupCount = monthCount * (filters.machine_id ? 1 : machineCount);
   return Math.max(MIN_REFRESH_MS, rollupCount * REFRESH_MS_PER_ROLLUP);
-}
-
-function getStatus(query) {
-  if (query.data) return 'ready';
-  if (query.isPaused || (query.isError && isConnectionError(query.error))) return 'offline';
-  return query.isError ? 'error' : 'loading';
 }
 
 /**
@@ -47,15 +41,15 @@ export function useReportQuery(request, { isLive = true, keepsPrevious = false }
   const { firebase } = useServices();
   const { plant_id: plantId } = useStaffUser();
   const { machines } = usePlantData();
-  const isFollowing = useIsFocused() && isLive;
+  const isAutoRefreshing = useIsFocused() && isLive;
   const updates = useLiveQuery(
-    isFollowing ? createRollupUpdateQuery(request.filters.machine_id) : null,
+    isAutoRefreshing ? createRollupUpdateQuery(request.filters.machine_id) : null,
   );
 
   function getRefreshMs({ state }) {
-    const shortestMs = getShortestRefreshMs(request, machines.length);
+    const minRefreshMs = getMinRefreshMs(request, machines.length);
     const isOutdated = updates.records[0]?.updated_at >= state.data?.computed_at;
-    return isOutdated ? shortestMs : Math.max(shortestMs, MINUTE_MS);
+    return isOutdated ? minRefreshMs : Math.max(minRefreshMs, MINUTE_MS);
   }
 
   const data = toRequestData(request);
@@ -66,12 +60,12 @@ export function useReportQuery(request, { isLive = true, keepsPrevious = false }
       request,
     }),
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
-    refetchInterval: isFollowing && getRefreshMs,
+    refetchInterval: isAutoRefreshing && getRefreshMs,
     staleTime: MINUTE_MS,
   });
 
   return {
-    status: getStatus(query),
+    status: getFetchStatus(query),
     report: query.data ?? null,
     error: query.error,
     isPlaceholder: query.isPlaceholderData,

@@ -5,8 +5,8 @@ import { fetchQuery } from '../../../services/api/firestoreReads.js';
 import { createJobCardQuery } from '../../../services/api/queries/floorQueries.js';
 import { getJobCardTitle } from '../../../utils/textParts.js';
 import { useServices } from '../../common/useServices.js';
+import { getOfflineRetryInterval } from '../fetchStates.js';
 import { useStaffUser } from '../useStaffUser.js';
-import { getOfflineRetryInterval } from './offlineRetry.js';
 
 const TITLE_STALE_TIME_MS = 10 * MINUTE_MS;
 const PENDING_TITLE = '…';

@@ -1,27 +1,15 @@
-import { MINUTE_MS, QUANTITY_FIELDS, SECOND_MS, toLocalDate } from '@shiftmark/domain';
-import { useContext } from 'react';
+import { DAY_MS, MINUTE_MS, QUANTITY_FIELDS, SECOND_MS } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { formatShiftTitle } from '../../../utils/shiftTitle.js';
 import { joinTextParts } from '../../../utils/textParts.js';
-import { TimezoneContext, useFormatters } from '../../common/useFormatters.js';
-import { useServices } from '../../common/useServices.js';
+import { useFormatters } from '../../common/useFormatters.js';
 import { usePlantData } from '../usePlantData.js';
-
-/** Returns a formatter that gives a time of today as "10:21", and any other with its day. */
-export function useRecentTimeFormatter() {
-  const { clock } = useServices();
-  const timezone = useContext(TimezoneContext);
-  const { formatTime, formatDateTime } = useFormatters();
-  return (timestamp) =>
-    toLocalDate(timestamp, timezone) === toLocalDate(clock.now(), timezone)
-      ? formatTime(timestamp)
-      : formatDateTime(timestamp);
-}
+import { useRecentTimeFormatter } from './useRecentTimeFormatter.js';
 
 /** Returns functions that describe a record's ids and values in the user's words. */
 export function useRecordTexts() {
   const { t } = useTranslation('floor');
-  const { formatTime, formatDuration } = useFormatters();
+  const { formatTime, formatDateTime, formatDuration } = useFormatters();
   const formatRecentTime = useRecentTimeFormatter();
   const { machinesById, operatorsById, shiftsById, reasonsById } = usePlantData();
 
@@ -35,6 +23,13 @@ export function useRecordTexts() {
   const getMachineCode = (id) => machinesById[id]?.code ?? t('unknownMachine');
   const getOperatorName = (id) => operatorsById[id]?.full_name ?? t('noOperator');
   const getShiftName = (id) => shiftsById[id]?.name ?? t('outsideShifts');
+
+  /** `endAt` is null for an open record. A range of 24 hours or more includes its dates. */
+  function getTimeRangeText(startAt, endAt) {
+    if (endAt === null) return t('since', { time: formatRecentTime(startAt) });
+    const formatBound = endAt - startAt < DAY_MS ? formatTime : formatDateTime;
+    return t('timeRange', { start: formatBound(startAt), end: formatBound(endAt) });
+  }
 
   return {
     getMachineCode,
@@ -56,22 +51,10 @@ export function useRecordTexts() {
     listQuantityTexts,
     getQuantitiesText: (quantities) =>
       joinTextParts(listQuantityTexts(quantities).map(({ text }) => text)),
-    getTimeRangeText: (startAt, endAt) =>
-      endAt === null
-        ? t('since', { time: formatRecentTime(startAt) })
-        : t('timeRange', { start: formatTime(startAt), end: formatTime(endAt) }),
+    getTimeRangeText,
     getCheckInMethodText: (session) =>
       session.method === 'face'
         ? t('session.faceMatch', { score: Math.round(session.match_score * 100) })
         : t('session.approvedBy', { name: session.approved_by_name }),
   };
-}
-
-/** Says when an offline machine was last heard from. `lastSeenAt` is null if it never was. */
-export function useLastSeenText(lastSeenAt) {
-  const { t } = useTranslation('floor');
-  const formatRecentTime = useRecentTimeFormatter();
-  return lastSeenAt
-    ? t('live.lastSeen', { time: formatRecentTime(lastSeenAt) })
-    : t('live.neverSeen');
 }

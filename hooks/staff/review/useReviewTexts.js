@@ -2,7 +2,8 @@ import { OPERATION_TYPES } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { getReviewSubject } from '../../../utils/floor/reviewSubjects.js';
 import { joinTextParts } from '../../../utils/textParts.js';
-import { useRecentTimeFormatter, useRecordTexts } from '../records/useRecordTexts.js';
+import { useRecentTimeFormatter } from '../records/useRecentTimeFormatter.js';
+import { useRecordTexts } from '../records/useRecordTexts.js';
 
 const ICONS_BY_TYPE_PREFIX = {
   session: 'person-outline',

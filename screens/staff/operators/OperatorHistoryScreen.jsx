@@ -45,7 +45,9 @@ export function OperatorHistoryScreen({ route }) {
           </QueryStateView>
         }
         ListFooterComponent={<WorkHistoryFooter history={history} />}
-        onEndReached={history.hasNextPage && !history.laterError ? history.loadNextPage : undefined}
+        onEndReached={
+          history.hasNextPage && !history.updateError ? history.loadNextPage : undefined
+        }
         refreshing={history.isRefreshing}
         onRefresh={history.refresh}
       />

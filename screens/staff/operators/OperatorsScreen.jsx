@@ -4,6 +4,7 @@ import { QueryStateView } from '../../../components/common/QueryStateView.jsx';
 import { ScreenLayout } from '../../../components/common/ScreenLayout.jsx';
 import { SearchField } from '../../../components/common/SearchField.jsx';
 import { AccountButton } from '../../../components/staff/AccountButton.jsx';
+import { StaleDataNotice } from '../../../components/staff/live/StaleDataNotice.jsx';
 import { OperatorRow } from '../../../components/staff/operators/OperatorRow.jsx';
 import { SectionedList } from '../../../components/staff/records/SectionedList.jsx';
 import { SetupPrompt } from '../../../components/staff/records/SetupPrompt.jsx';
@@ -55,6 +56,7 @@ export function OperatorsScreen() {
       headerAction={<AccountButton />}
     >
       <QueryStateView query={query}>
+        <StaleDataNotice lastUpdatedAt={list.lastUpdatedAt} />
         {hasOperators ? (
           <OperatorAvailabilityList list={list} />
         ) : (
