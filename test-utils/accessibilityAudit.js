@@ -7,20 +7,20 @@ const isHostElement = (element) => typeof element.type === 'string';
 const isPressable = ({ props }) => Boolean(props.onClick) && props.accessible !== false;
 const isTextInput = ({ type }) => type === 'TextInput';
 
-function getSmallestSide(style, sizeName, minSizeName) {
+function getMinimumSize(style, sizeName, minSizeName) {
   const size = typeof style[sizeName] === 'number' ? style[sizeName] : 0;
   return Math.max(size, style[minSizeName] ?? 0);
 }
 
-function findFault(element, targetSize) {
+function findViolation(element, targetSize) {
   const { role, accessibilityRole, accessibilityLabel, 'aria-label': ariaLabel } = element.props;
   const label = ariaLabel ?? accessibilityLabel;
   const style = StyleSheet.flatten(element.props.style) ?? {};
   if (!label) return `A ${role ?? element.type} has no label.`;
-  if (getSmallestSide(style, 'height', 'minHeight') < targetSize) return `"${label}" is too low.`;
+  if (getMinimumSize(style, 'height', 'minHeight') < targetSize) return `"${label}" is too short.`;
   if (isTextInput(element)) return null;
   if (!role && !accessibilityRole) return `"${label}" has no role.`;
-  return getSmallestSide(style, 'width', 'minWidth') < targetSize
+  return getMinimumSize(style, 'width', 'minWidth') < targetSize
     ? `"${label}" is too narrow.`
     : null;
 }
@@ -31,5 +31,5 @@ export function expectAccessibleControls(app, targetSize) {
     (element) => isHostElement(element) && (isPressable(element) || isTextInput(element)),
   );
   expect(controls.length).toBeGreaterThan(0);
-  expect(controls.map((control) => findFault(control, targetSize)).filter(Boolean)).toEqual([]);
+  expect(controls.map((control) => findViolation(control, targetSize)).filter(Boolean)).toEqual([]);
 }

@@ -1,10 +1,10 @@
+import { joinTextParts } from './textParts.js';
+
 const TITLE_FIELDS = ['work_order_number', 'operation', 'full_name', 'code'];
 
 /** Returns the text that identifies an import row, or '' when none of it could be read. */
 export function getImportRowTitle(values) {
-  return TITLE_FIELDS.map((name) => values[name])
-    .filter(Boolean)
-    .join(' · ');
+  return joinTextParts(TITLE_FIELDS.map((name) => values[name]));
 }
 
 /** Returns a row's problem as one line that names the field, the cell's value and the cause. */

@@ -12,3 +12,12 @@ export function sortByText(records, field) {
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ record }) => record);
 }
+
+/** As `sortByText`, with the records whose `active` is false after the others. */
+export function sortActiveFirst(records, field) {
+  const sortedRecords = sortByText(records, field);
+  return [
+    ...sortedRecords.filter((record) => record.active),
+    ...sortedRecords.filter((record) => !record.active),
+  ];
+}

@@ -3,6 +3,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../hooks/common/useTheme.js';
 import { BrandLogo } from '../common/BrandLogo.jsx';
 
+export const AUTH_PAGE_WIDTH = 460;
+
 /** A narrow, centred page under the logo, for the screens before a user is in. */
 export function BrandedPage({ headerAction, children }) {
   const styles = useThemedStyles(createStyles);
@@ -26,7 +28,7 @@ const createStyles = ({ colors, space }) => ({
   content: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 460,
+    maxWidth: AUTH_PAGE_WIDTH,
     alignSelf: 'center',
     gap: space.lg,
     padding: space.xl,

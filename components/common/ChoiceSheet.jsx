@@ -1,7 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 import { filterBySearch } from '../../utils/textSearch.js';
 import { AppIcon } from './AppIcon.jsx';
 import { AppText } from './AppText.jsx';

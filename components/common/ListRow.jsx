@@ -1,13 +1,16 @@
 import { View } from 'react-native';
 import { useThemedStyles } from '../../hooks/common/useTheme.js';
+import { joinSpokenParts } from '../../utils/textParts.js';
 import { AppIcon } from './AppIcon.jsx';
 import { AppText } from './AppText.jsx';
 import { IconChip } from './IconChip.jsx';
+import { TonePill } from './TonePill.jsx';
 import { TouchSurface } from './TouchSurface.jsx';
 
 /**
  * A row for `RowGroup` or `GroupedRow`: an `icon` chip (or any `leading` node), a title, a subtitle
- * and a `trailing` node. With `onPress` it is a button, with a chevron unless `trailing` is given.
+ * and a `trailing` node or a `pill`. `pill` holds the props of a `TonePill`, whose label a screen
+ * reader also says. With `onPress` it is a button, with a chevron unless either of those is given.
  */
 export function ListRow({
   title,
@@ -16,11 +19,13 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  pill,
   onPress,
   ...surfaceProps
 }) {
   const styles = useThemedStyles(createStyles);
   const chevron = onPress ? <AppIcon name="chevron-forward" size={18} color="textMuted" /> : null;
+  const defaultTrailing = pill ? <TonePill style={styles.pill} {...pill} /> : chevron;
   const content = (
     <>
       {icon ? <IconChip icon={icon} tone={tone} /> : leading}
@@ -34,12 +39,12 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {trailing === undefined ? chevron : trailing}
+      {trailing === undefined ? defaultTrailing : trailing}
     </>
   );
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
-  const label = subtitle ? `${title}, ${subtitle}` : title;
+  const label = joinSpokenParts([title, subtitle, pill?.label]);
   return (
     <TouchSurface label={label} onPress={onPress} style={styles.row} {...surfaceProps}>
       {content}
@@ -50,4 +55,5 @@ export function ListRow({
 const createStyles = ({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   texts: { flex: 1 },
+  pill: { maxWidth: '45%' },
 });

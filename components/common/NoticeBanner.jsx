@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme, useThemedStyles } from '../../hooks/common/useTheme.js';
+import { joinSpokenParts } from '../../utils/textParts.js';
 import { AppIcon } from './AppIcon.jsx';
 import { AppText } from './AppText.jsx';
 import { TouchSurface } from './TouchSurface.jsx';
@@ -35,7 +36,7 @@ export function NoticeBanner({ tone = 'brand', icon, title, message, trailing, o
   );
 
   if (onPress) {
-    const label = [title, message].filter(Boolean).join(', ');
+    const label = joinSpokenParts([title, message]);
     return (
       <TouchSurface label={label} onPress={onPress} style={bannerStyle}>
         {content}

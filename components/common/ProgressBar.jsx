@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { RADII } from '../../constants/theme.js';
 import { useTheme } from '../../hooks/common/useTheme.js';
 
 /**
@@ -32,6 +33,6 @@ export function ProgressBar({ ratio, tone = 'brand', onTint = false, height, lab
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: 999, overflow: 'hidden' },
-  fill: { borderRadius: 999 },
+  track: { flexDirection: 'row', borderRadius: RADII.pill, overflow: 'hidden' },
+  fill: { borderRadius: RADII.pill },
 });

@@ -44,12 +44,12 @@ export function ScreenLayout({
               role="heading"
               variant={isTab ? 'display' : 'heading'}
               centered={!isTab}
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="textMuted" centered={!isTab} numberOfLines={1}>
+              <AppText variant="caption" color="textMuted" centered={!isTab} numberOfLines={2}>
                 {subtitle}
               </AppText>
             ) : null}

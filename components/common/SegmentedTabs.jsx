@@ -3,7 +3,7 @@ import { useThemedStyles } from '../../hooks/common/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { TouchSurface } from './TouchSurface.jsx';
 
-/** `options` are `{ value, label }`. */
+/** `options` are `{ value, label }`. Tabs that do not fit on one line move to a second. */
 export function SegmentedTabs({ options, value, onChange, style }) {
   const styles = useThemedStyles(createStyles);
   return (
@@ -24,8 +24,6 @@ export function SegmentedTabs({ options, value, onChange, style }) {
                 variant="caption"
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'text' : 'textSecondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
                 centered
               >
                 {option.label}
@@ -41,10 +39,11 @@ export function SegmentedTabs({ options, value, onChange, style }) {
 const createStyles = ({ colors, radii, space, shadow, isDark }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     backgroundColor: isDark ? colors.card : colors.hairline,
     borderRadius: radii.field + 2,
   },
-  tab: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  tab: { flexGrow: 1, maxWidth: '100%', padding: 3 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

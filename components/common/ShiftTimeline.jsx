@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../hooks/common/useTheme.js';
+import { joinSpokenParts } from '../../utils/textParts.js';
 import { AppText } from './AppText.jsx';
 import { DirectionalView } from './DirectionalView.jsx';
 
@@ -33,7 +34,7 @@ export function ShiftTimeline({ segments, startAt, endAt, hasTimeLabels = true, 
   const { tones, isKiosk } = useTheme();
   const styles = useThemedStyles(createStyles);
   const totals = useTimelineTotals(segments);
-  const label = [t('timeline.label'), ...totals.map(({ text }) => text)].join(', ');
+  const label = joinSpokenParts([t('timeline.label'), ...totals.map(({ text }) => text)]);
 
   function renderSegment(segment, index) {
     const percent = ((segment.end_at - segment.start_at) / (endAt - startAt)) * 100;

@@ -1,11 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText.jsx';
 
 /** A caption above a figure. `value` is already formatted. */
 export function StatFigure({ label, value, color, variant = 'figure', style }) {
   return (
-    <View accessible aria-label={`${label} ${value}`} style={style}>
-      <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+    <View accessible aria-label={`${label} ${value}`} style={[styles.figure, style]}>
+      <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
       <AppText variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
@@ -14,3 +14,6 @@ export function StatFigure({ label, value, color, variant = 'figure', style }) {
     </View>
   );
 }
+
+// The figures of a row stay level when one of their captions wraps.
+const styles = StyleSheet.create({ figure: { justifyContent: 'space-between' } });

@@ -1,6 +1,7 @@
 import { IMPORT_FIELDS, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SETUP_ICONS } from '../../constants/setupIcons.js';
 import { useThemedStyles } from '../../hooks/common/useTheme.js';
 import { AppButton } from '../common/AppButton.jsx';
 import { AppText } from '../common/AppText.jsx';
@@ -9,8 +10,12 @@ import { IconChip } from '../common/IconChip.jsx';
 import { ListRow } from '../common/ListRow.jsx';
 import { RowGroup } from '../common/RowGroup.jsx';
 import { SectionTitle } from '../common/SectionTitle.jsx';
-import { TonePill } from '../common/TonePill.jsx';
-import { KIND_ICONS } from './importLooks.js';
+
+const KIND_ICONS = {
+  'job-cards': SETUP_ICONS.jobCards,
+  operators: SETUP_ICONS.operators,
+  machines: SETUP_ICONS.machines,
+};
 
 /** What a file needs, shown before one is chosen. */
 export function ImportIntroduction({ kind, onShareTemplate }) {
@@ -43,7 +48,7 @@ export function ImportIntroduction({ kind, onShareTemplate }) {
             key={name}
             title={t(`fields.${name}`)}
             subtitle={t(`fieldHints.${name}`)}
-            trailing={isRequired ? <TonePill tone="brand" label={t('mapping.required')} /> : null}
+            pill={isRequired ? { tone: 'brand', label: t('mapping.required') } : null}
           />
         ))}
       </RowGroup>

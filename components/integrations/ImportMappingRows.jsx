@@ -5,7 +5,6 @@ import { joinTextParts } from '../../utils/textParts.js';
 import { ChoiceSheet } from '../common/ChoiceSheet.jsx';
 import { ListRow } from '../common/ListRow.jsx';
 import { RowGroup } from '../common/RowGroup.jsx';
-import { TonePill } from '../common/TonePill.jsx';
 
 /** The column of each field. Pressing a field picks another column for it. */
 export function ImportMappingRows({ kind, layout, onSetColumn }) {
@@ -26,7 +25,7 @@ export function ImportMappingRows({ kind, layout, onSetColumn }) {
         key={name}
         title={t(`fields.${name}`)}
         subtitle={column ? joinTextParts([column.label, column.description]) : emptyText}
-        trailing={isMissing ? <TonePill tone="down" label={t('mapping.required')} /> : undefined}
+        pill={isMissing ? { tone: 'down', label: t('mapping.required') } : null}
         onPress={() => setEditedField(name)}
       />
     );

@@ -18,8 +18,9 @@ import { ImportSummaryCard } from './ImportSummaryCard.jsx';
 function PreviewFailure({ error, onRetry, onPickFile }) {
   const { t } = useTranslation('import');
   const getMessageText = useMessageText();
-  if (error.code !== 'functions/invalid-argument')
+  if (error.code !== 'functions/invalid-argument') {
     return <ErrorState error={error} onRetry={onRetry} />;
+  }
   return (
     <EmptyState
       icon="document-outline"

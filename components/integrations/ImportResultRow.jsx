@@ -6,7 +6,7 @@ import { describeImportProblem, getImportRowTitle } from '../../utils/importMess
 import { joinTextParts } from '../../utils/textParts.js';
 import { AppText } from '../common/AppText.jsx';
 import { TonePill } from '../common/TonePill.jsx';
-import { OUTCOME_LOOKS } from './importLooks.js';
+import { OUTCOME_STYLES } from './importOutcomeStyles.js';
 
 /** Shows the values as they were understood, so that a misread number or date stands out. */
 function listValueTexts(t, { formatDate }, values) {
@@ -19,7 +19,7 @@ function listValueTexts(t, { formatDate }, values) {
     values.qty_planned && t('values.planned', { quantity: values.qty_planned }),
     values.ideal_cycle_sec && t('values.cycle', { seconds: values.ideal_cycle_sec }),
     values.due_date && t('values.due', { date: formatDate(values.due_date, 'short') }),
-  ].filter(Boolean);
+  ];
 }
 
 function listExplanations(t, result) {
@@ -35,10 +35,13 @@ export function ImportResultRow({ result }) {
   const { t } = useTranslation('import');
   const formatters = useFormatters();
   const styles = useThemedStyles(createStyles);
-  const { tone, icon } = OUTCOME_LOOKS[result.outcome];
+  const { tone, icon } = OUTCOME_STYLES[result.outcome];
   const rowLabel = t('rowNumber', { row: result.row_number });
   const title = getImportRowTitle(result.values);
-  const details = [...(title ? [rowLabel] : []), ...listValueTexts(t, formatters, result.values)];
+  const details = joinTextParts([
+    title && rowLabel,
+    ...listValueTexts(t, formatters, result.values),
+  ]);
 
   return (
     <View accessible style={styles.row}>
@@ -48,9 +51,9 @@ export function ImportResultRow({ result }) {
         </AppText>
         <TonePill tone={tone} icon={icon} label={t(`outcomes.${result.outcome}`)} />
       </View>
-      {details.length > 0 && (
+      {details !== '' && (
         <AppText variant="caption" color="textMuted" numberOfLines={3}>
-          {joinTextParts(details)}
+          {details}
         </AppText>
       )}
       {listExplanations(t, result).map((explanation) => (

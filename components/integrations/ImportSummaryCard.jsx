@@ -6,7 +6,7 @@ import { joinTextParts } from '../../utils/textParts.js';
 import { AppText } from '../common/AppText.jsx';
 import { Card } from '../common/Card.jsx';
 import { StatFigure } from '../common/StatFigure.jsx';
-import { OUTCOME_LOOKS } from './importLooks.js';
+import { OUTCOME_STYLES } from './importOutcomeStyles.js';
 
 const FIGURE_OUTCOMES = ['create', 'update', 'error'];
 const BAR_OUTCOMES = ['create', 'update', 'unchanged', 'skip', 'error'];
@@ -34,7 +34,7 @@ export function ImportSummaryCard({ counts: { rows, work_orders: workOrders } })
             key={outcome}
             label={t(`outcomeGroups.${outcome}`)}
             value={formatNumber(rows[outcome])}
-            color={rows[outcome] > 0 ? OUTCOME_LOOKS[outcome].tone : 'textMuted'}
+            color={rows[outcome] > 0 ? OUTCOME_STYLES[outcome].tone : 'textMuted'}
             style={styles.figure}
           />
         ))}
@@ -45,7 +45,7 @@ export function ImportSummaryCard({ counts: { rows, work_orders: workOrders } })
             key={outcome}
             style={[
               styles.segment,
-              { flex: rows[outcome], backgroundColor: tones[OUTCOME_LOOKS[outcome].tone].chart },
+              { flex: rows[outcome], backgroundColor: tones[OUTCOME_STYLES[outcome].tone].chart },
             ]}
           />
         ))}

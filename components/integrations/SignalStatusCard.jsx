@@ -9,13 +9,13 @@ import { Card } from '../common/Card.jsx';
 import { IconChip } from '../common/IconChip.jsx';
 import { StatFigure } from '../common/StatFigure.jsx';
 
-const CONNECTION_LOOKS = {
+const CONNECTION_STYLES = {
   waiting: { icon: 'hourglass-outline', tone: 'brand' },
   receiving: { icon: 'radio-outline', tone: 'running' },
   silent: { icon: 'cloud-offline-outline', tone: 'idle' },
 };
 
-function getConnection(signal, now) {
+function getConnectionState(signal, now) {
   if (!signal) return 'waiting';
   return now - signal.ts < SIGNAL_TIMEOUT_MS ? 'receiving' : 'silent';
 }
@@ -25,12 +25,12 @@ export function SignalStatusCard({ signal }) {
   const { t } = useTranslation('signals');
   const { formatDateTime, formatNumber } = useFormatters();
   const styles = useThemedStyles(createStyles);
-  const connection = getConnection(signal, useNow(10 * SECOND_MS));
+  const connection = getConnectionState(signal, useNow(10 * SECOND_MS));
 
   return (
     <Card>
       <View style={styles.row}>
-        <IconChip {...CONNECTION_LOOKS[connection]} size={44} />
+        <IconChip {...CONNECTION_STYLES[connection]} size={44} />
         <View style={styles.fill}>
           <AppText variant="heading">{t(`connection.${connection}`)}</AppText>
           <AppText variant="caption" color="textMuted">
@@ -39,7 +39,7 @@ export function SignalStatusCard({ signal }) {
         </View>
       </View>
       {signal && (
-        <View style={[styles.row, styles.figures]}>
+        <View style={styles.figures}>
           <StatFigure
             label={t('lastState')}
             value={t(`common:machineStatus.${STATUS_BY_SIGNAL_STATE[signal.state]}`)}
@@ -58,6 +58,12 @@ export function SignalStatusCard({ signal }) {
 
 const createStyles = ({ colors, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  figures: { borderTopWidth: 1, borderColor: colors.hairline, paddingTop: space.md },
+  figures: {
+    flexDirection: 'row',
+    gap: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    paddingTop: space.md,
+  },
   fill: { flex: 1 },
 });

@@ -21,14 +21,14 @@ export function ConfirmedActionRow({
 }) {
   const { t } = useTranslation('setup');
   // The live record can change `textKey` before the call returns, which closes the dialog too.
-  const [askedTextKey, setAskedTextKey] = useState(null);
+  const [openDialogKey, setOpenDialogKey] = useState(null);
   const { mutate, reset, isPending, error } = useCallable(callableName, {
-    onSuccess: () => setAskedTextKey(null),
+    onSuccess: () => setOpenDialogKey(null),
   });
 
-  function askToConfirm() {
+  function openDialog() {
     reset();
-    setAskedTextKey(textKey);
+    setOpenDialogKey(textKey);
   }
 
   return (
@@ -38,10 +38,10 @@ export function ConfirmedActionRow({
         tone={destructive ? 'down' : undefined}
         title={title ?? t(`${textKey}.action`)}
         trailing={null}
-        onPress={askToConfirm}
+        onPress={openDialog}
       />
       <ConfirmDialog
-        visible={askedTextKey === textKey}
+        visible={openDialogKey === textKey}
         icon={icon}
         destructive={destructive}
         title={t(`${textKey}.question`, textParams)}
@@ -51,7 +51,7 @@ export function ConfirmedActionRow({
         loading={isPending}
         error={error}
         onConfirm={() => mutate(data)}
-        onCancel={() => setAskedTextKey(null)}
+        onCancel={() => setOpenDialogKey(null)}
       >
         {children}
       </ConfirmDialog>

@@ -4,7 +4,8 @@ import { SPACE } from '../../constants/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Card } from '../common/Card.jsx';
 import { ProgressBar } from '../common/ProgressBar.jsx';
-import { JobCardStatePill } from './JobCardRow.jsx';
+import { TonePill } from '../common/TonePill.jsx';
+import { getJobCardPill } from './jobCardPill.js';
 
 export function JobCardSummary({ jobCard }) {
   const { t } = useTranslation('setup');
@@ -17,7 +18,7 @@ export function JobCardSummary({ jobCard }) {
             {jobCard.product}
           </AppText>
         </View>
-        <JobCardStatePill status={jobCard.status} />
+        <TonePill {...getJobCardPill(t, jobCard)} />
       </View>
       <ProgressBar ratio={jobCard.qty_good / jobCard.qty_planned} />
       <AppText variant="caption" color="textSecondary">

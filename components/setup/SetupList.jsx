@@ -53,24 +53,27 @@ function RecordRows({ records, searchText, getSearchTexts, renderRow, header, is
   );
 }
 
+const READY_QUERY = { status: 'ready' };
+
 /**
  * A searchable list screen of Setup. `name` selects its icon and its texts, `setup:<name>.*`.
- * `importKind` adds the way to the import. `starterAction` leads the "Add first" prompt.
+ * `importKind` adds the Import button. `emptyAction` comes before "Add first" in the empty state.
+ * A list of records that `usePlantData` already holds needs no `query`.
  */
 export function SetupList({
   name,
-  query,
+  query = READY_QUERY,
   isCollectionEmpty,
   tabs,
   onAdd,
   importKind,
-  starterAction,
+  emptyAction,
   ...rowProps
 }) {
   const { t } = useTranslation('setup');
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const showsPrompt = query.status === 'ready' && isCollectionEmpty;
+  const isReady = query.status === 'ready';
 
   const importAction = importKind && {
     label: t('list.import'),
@@ -78,7 +81,7 @@ export function SetupList({
     onPress: () => navigation.navigate(INTEGRATIONS_ROUTES.import, { kind: importKind }),
   };
   const addFirstAction = { label: t(`${name}.addFirst`), icon: 'add', onPress: onAdd };
-  const [mainAction, otherAction] = [starterAction, addFirstAction, importAction].filter(Boolean);
+  const [mainAction, otherAction] = [emptyAction, addFirstAction, importAction].filter(Boolean);
 
   const footer = (
     <View style={styles.footer}>
@@ -87,7 +90,7 @@ export function SetupList({
     </View>
   );
 
-  if (showsPrompt) {
+  if (isReady && isCollectionEmpty) {
     return (
       <ScreenLayout title={t(`${name}.title`)}>
         <EmptyState
@@ -105,7 +108,7 @@ export function SetupList({
     <ScreenLayout
       title={t(`${name}.title`)}
       scrolls={false}
-      footer={query.status === 'ready' && !searchText ? footer : null}
+      footer={isReady && !searchText ? footer : null}
     >
       <SearchField
         value={searchText}

@@ -9,10 +9,11 @@ import { FieldFrame } from '../common/form/FieldFrame.jsx';
 export function WeekdaysField({ name, ...frameProps }) {
   const { value: weekdays, error, setValue } = useFormField(name);
   const { formatWeekday } = useWeekdayText();
-  const toggleWeekday = (toggled) =>
-    setValue(
-      ISO_WEEKDAYS.filter((weekday) => weekdays.includes(weekday) !== (weekday === toggled)),
-    );
+
+  function toggleWeekday(weekday) {
+    if (weekdays.includes(weekday)) setValue(weekdays.filter((other) => other !== weekday));
+    else setValue([...weekdays, weekday].sort((first, second) => first - second));
+  }
 
   return (
     <FieldFrame error={error} {...frameProps}>

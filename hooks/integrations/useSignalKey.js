@@ -21,7 +21,7 @@ export function useSignalKey(machineId) {
   const { t } = useTranslation('signals');
   const { firebase, clipboard, clock } = useServices();
   const toast = useToast();
-  const plantData = usePlantData();
+  const { machinesById } = usePlantData();
   const [newKey, setNewKey] = useState(null);
   const [pendingAction, setPendingAction] = useState(null);
 
@@ -43,8 +43,7 @@ export function useSignalKey(machineId) {
   }
 
   return {
-    query: plantData,
-    machine: plantData.machinesById[machineId],
+    machine: machinesById[machineId],
     endpointUrl,
     newKey,
     /** 'replace' or 'revoke' while its confirmation is open. */

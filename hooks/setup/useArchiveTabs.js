@@ -10,8 +10,7 @@ import { usePlantData } from '../staff/usePlantData.js';
  */
 export function useArchiveTabs(collectionName, sortField) {
   const { t } = useTranslation('setup');
-  const plantData = usePlantData();
-  const allRecords = plantData[collectionName];
+  const allRecords = usePlantData()[collectionName];
   const [chosenTab, setChosenTab] = useState('current');
 
   const hasArchived = allRecords.some((record) => isRecordArchived(collectionName, record));
@@ -27,7 +26,6 @@ export function useArchiveTabs(collectionName, sortField) {
 
   const options = ['current', 'archived'].map((value) => ({ value, label: t(`tabs.${value}`) }));
   return {
-    query: plantData,
     records,
     isCollectionEmpty: allRecords.length === 0,
     tabs: hasArchived ? { options, value: chosenTab, onChange: setChosenTab } : null,

@@ -16,7 +16,7 @@ export function useFirstSteps() {
   const anyJobCard = useLiveQuery(createAnyRecordQuery('jobCards'));
   const anyKiosk = useLiveQuery(createAnyRecordQuery('kiosks'));
   const usualReasonsAction = useAddUsualReasons();
-  const query = combineQueryStates([plantData, anyJobCard, anyKiosk]);
+  const query = combineQueryStates([anyJobCard, anyKiosk]);
 
   const steps = listFirstSteps({
     ...plantData,

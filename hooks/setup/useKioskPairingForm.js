@@ -20,7 +20,7 @@ export function useKioskPairingForm() {
   const { mutateAsync: createPairingCode } = useCallable('createPairingCode');
   const pairThisDevice = usePairThisDevice();
   const [issued, setIssued] = useState(null);
-  const [isConfirmingDevice, setIsConfirmingDevice] = useState(false);
+  const [isDeviceDialogOpen, setIsDeviceDialogOpen] = useState(false);
   const findKiosk = (machineId) => kiosks.find((kiosk) => kiosk.machine_id === machineId) ?? null;
 
   const [initialValues] = useState({
@@ -38,10 +38,10 @@ export function useKioskPairingForm() {
     },
   });
 
-  async function askToPairThisDevice() {
+  async function openDeviceDialog() {
     const errors = await form.setTouched({ machine_id: true, device_label: true });
     pairThisDevice.reset();
-    setIsConfirmingDevice(Object.keys(errors).length === 0);
+    setIsDeviceDialogOpen(Object.keys(errors).length === 0);
   }
 
   const currentKiosk = findKiosk(form.values.machine_id);
@@ -53,13 +53,13 @@ export function useKioskPairingForm() {
       ...issued,
       isUsed: currentKiosk !== null && currentKiosk.id !== issued.previousKioskId,
     },
-    askToPairThisDevice,
+    openDeviceDialog,
     deviceDialog: {
-      visible: isConfirmingDevice,
+      visible: isDeviceDialogOpen,
       loading: pairThisDevice.isPending,
       error: pairThisDevice.error,
       onConfirm: () => pairThisDevice.mutate(form.values),
-      onCancel: () => setIsConfirmingDevice(false),
+      onCancel: () => setIsDeviceDialogOpen(false),
     },
   };
 }

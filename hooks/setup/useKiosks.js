@@ -10,7 +10,7 @@ import { usePlantData } from '../staff/usePlantData.js';
 
 /** Returns the paired kiosks by machine code, each with what its last heartbeat reported. */
 export function useKiosks() {
-  const plantData = usePlantData();
+  const { machinesById } = usePlantData();
   const activeKiosks = useLiveQuery(ACTIVE_KIOSKS_QUERY);
   const heartbeats = useLiveQuery(ALL_HEARTBEATS_QUERY);
   const now = useNow(15 * SECOND_MS);
@@ -20,7 +20,7 @@ export function useKiosks() {
     const heartbeat = heartbeatsById[kiosk.id];
     return {
       ...kiosk,
-      machine_code: plantData.machinesById[kiosk.machine_id]?.code ?? '',
+      machine_code: machinesById[kiosk.machine_id]?.code ?? '',
       last_seen: heartbeat?.last_seen ?? null,
       pending_count: heartbeat?.pending_count ?? 0,
       isOnline: Boolean(heartbeat) && now - heartbeat.last_seen < OFFLINE_AFTER_MS,
@@ -28,7 +28,7 @@ export function useKiosks() {
   });
 
   return {
-    query: combineQueryStates([plantData, activeKiosks, heartbeats]),
+    query: combineQueryStates([activeKiosks, heartbeats]),
     kiosks: sortByText(kiosks, 'machine_code'),
   };
 }

@@ -14,10 +14,10 @@ export function useQueryTabs(queries, sortRecords) {
   const tabNames = Object.keys(queries);
   const [tabName, setTabName] = useState(tabNames[0]);
   // An import writes thousands of records, which the covered list need not receive and sort.
-  const isUnderImport = useNavigationState(({ routes }) =>
+  const isImportOpen = useNavigationState(({ routes }) =>
     routes.some((route) => route.name === INTEGRATIONS_ROUTES.import),
   );
-  const tabQuery = useLiveQuery(isUnderImport ? null : queries[tabName]);
+  const tabQuery = useLiveQuery(isImportOpen ? null : queries[tabName]);
   const anyRecord = useLiveQuery(createAnyRecordQuery(queries[tabName].collection));
   const records = useMemo(() => sortRecords(tabQuery.records), [sortRecords, tabQuery.records]);
 

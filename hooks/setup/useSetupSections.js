@@ -11,7 +11,9 @@ import {
   STAFF_USERS_QUERY,
   WORK_ORDER_QUERIES,
 } from '../../services/api/queries/setupQueries.js';
+import { joinTextParts } from '../../utils/textParts.js';
 import { sortByText } from '../../utils/textSorting.js';
+import { formatTimezoneName } from '../../utils/timezoneName.js';
 import { useServices } from '../common/useServices.js';
 import { useLiveQuery } from '../staff/useLiveQuery.js';
 import { usePlantData } from '../staff/usePlantData.js';
@@ -70,10 +72,11 @@ export function useSetupSections() {
   const shiftNames = sortByText(shifts.filter(isCurrent), 'start_time').map(({ name }) => name);
   const summaries = {
     shifts: shiftNames.join(t('listSeparator')) || t('shifts.none'),
-    operators:
-      unenrolledCount > 0 &&
-      `${describeCount('operators')} · ${t('operators.unenrolledCount', { count: unenrolledCount })}`,
-    plantSettings: plant.timezone.replaceAll('_', ' '),
+    operators: joinTextParts([
+      describeCount('operators'),
+      unenrolledCount > 0 && t('operators.unenrolledCount', { count: unenrolledCount }),
+    ]),
+    plantSettings: formatTimezoneName(plant.timezone),
   };
 
   return Object.entries(SECTION_ROWS).map(([sectionName, rowNames]) => ({
@@ -82,7 +85,7 @@ export function useSetupSections() {
       routeName: SETUP_ROUTES[name],
       icon: SETUP_ICONS[name],
       title: t(`${name}.title`),
-      subtitle: summaries[name] || describeCount(name),
+      subtitle: summaries[name] ?? describeCount(name),
     })),
   }));
 }

@@ -3,7 +3,6 @@ import { SignalKeyScreen } from '../../screens/integrations/SignalKeyScreen.jsx'
 import { INTEGRATIONS_ROUTES } from '../routes/integrationsRoutes.js';
 
 export const integrationsScreens = {
-  tabs: {},
   stack: {
     [INTEGRATIONS_ROUTES.import]: ImportScreen,
     [INTEGRATIONS_ROUTES.signalKey]: SignalKeyScreen,

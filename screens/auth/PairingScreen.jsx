@@ -1,5 +1,6 @@
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { AUTH_PAGE_WIDTH } from '../../components/auth/BrandedPage.jsx';
 import { PairingCodeScanner } from '../../components/auth/PairingCodeScanner.jsx';
 import { AppText } from '../../components/common/AppText.jsx';
 import { Card } from '../../components/common/Card.jsx';
@@ -15,7 +16,7 @@ export function PairingScreen() {
   const { form, submitScannedCode } = usePairingForm();
 
   return (
-    <ScreenLayout title={t('pairing.title')} maxWidth={460}>
+    <ScreenLayout title={t('pairing.title')} maxWidth={AUTH_PAGE_WIDTH}>
       <Card>
         <IconChip icon="tablet-landscape-outline" tone="brand" size={48} />
         <AppText color="textSecondary">{t('pairing.instructions')}</AppText>

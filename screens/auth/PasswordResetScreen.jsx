@@ -1,5 +1,6 @@
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { AUTH_PAGE_WIDTH } from '../../components/auth/BrandedPage.jsx';
 import { EmailField } from '../../components/auth/EmailField.jsx';
 import { AppText } from '../../components/common/AppText.jsx';
 import { Card } from '../../components/common/Card.jsx';
@@ -15,7 +16,7 @@ export function PasswordResetScreen({ navigation, route }) {
   const { form, sentToEmail } = usePasswordResetForm(route.params.email);
 
   return (
-    <ScreenLayout title={t('reset.title')} maxWidth={460}>
+    <ScreenLayout title={t('reset.title')} maxWidth={AUTH_PAGE_WIDTH}>
       {sentToEmail ? (
         <EmptyState
           icon="mail-open-outline"

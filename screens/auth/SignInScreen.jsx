@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BrandedPage } from '../../components/auth/BrandedPage.jsx';
+import { EmailField } from '../../components/auth/EmailField.jsx';
 import { AppButton } from '../../components/common/AppButton.jsx';
 import { AppText } from '../../components/common/AppText.jsx';
 import { Card } from '../../components/common/Card.jsx';
@@ -15,7 +16,6 @@ import { ListRow } from '../../components/common/ListRow.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { useSignInForm } from '../../hooks/auth/useSignInForm.js';
 import { AUTH_ROUTES } from '../../navigation/routes/appRoutes.js';
-import { EmailField } from '../../components/auth/EmailField.jsx';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');

@@ -17,6 +17,7 @@ import { FieldCard, FieldRow, SetupForm } from '../../components/setup/SetupForm
 import { useAssignmentOptions } from '../../hooks/setup/useAssignmentOptions.js';
 import { useJobCardForm } from '../../hooks/setup/useJobCardForm.js';
 import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
+import { getJobCardTitle } from '../../utils/textParts.js';
 
 function WorkOrderChoice({ workOrders, options }) {
   const { t } = useTranslation('setup');
@@ -45,7 +46,7 @@ function WorkOrderChoice({ workOrders, options }) {
 
 function JobCardActions({ jobCard }) {
   const { t } = useTranslation('setup');
-  const name = `${jobCard.work_order_number} · ${jobCard.operation}`;
+  const name = getJobCardTitle(jobCard);
   return (
     <RowGroup>
       {OPEN_CARD_STATUSES.includes(jobCard.status) ? (

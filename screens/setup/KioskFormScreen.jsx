@@ -7,8 +7,9 @@ import { QueryStateView } from '../../components/common/QueryStateView.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { ScreenLayout } from '../../components/common/ScreenLayout.jsx';
 import { ConfirmedActionRow } from '../../components/setup/ConfirmedActionRow.jsx';
-import { KioskConnectionPill, UnsentItemsNotice } from '../../components/setup/KioskStatus.jsx';
+import { getKioskPill } from '../../components/setup/kioskPill.js';
 import { FieldCard, SetupForm } from '../../components/setup/SetupForm.jsx';
+import { UnsentItemsNotice } from '../../components/setup/UnsentItemsNotice.jsx';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useKiosks } from '../../hooks/setup/useKiosks.js';
 import { useRecordForm } from '../../hooks/setup/useSetupForm.js';
@@ -32,7 +33,7 @@ function KioskForm({ kiosk }) {
           subtitle={
             kiosk.last_seen === null ? t('kiosks.neverSeen') : formatDateTime(kiosk.last_seen)
           }
-          trailing={<KioskConnectionPill kiosk={kiosk} />}
+          pill={getKioskPill(t, kiosk)}
         />
         <ListRow
           icon="cloud-upload-outline"

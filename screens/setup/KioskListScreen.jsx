@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow.jsx';
-import { KioskConnectionPill } from '../../components/setup/KioskStatus.jsx';
+import { getKioskPill } from '../../components/setup/kioskPill.js';
 import { SetupList } from '../../components/setup/SetupList.jsx';
 import { SETUP_ICONS } from '../../constants/setupIcons.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useKiosks } from '../../hooks/setup/useKiosks.js';
 import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
+import { joinTextParts } from '../../utils/textParts.js';
 
 export function KioskListScreen({ navigation }) {
   const { t } = useTranslation('setup');
@@ -30,9 +31,9 @@ export function KioskListScreen({ navigation }) {
         <ListRow
           icon={SETUP_ICONS.kiosks}
           tone={kiosk.pending_count > 0 ? 'idle' : undefined}
-          title={`${kiosk.machine_code} · ${kiosk.device_label}`}
+          title={joinTextParts([kiosk.machine_code, kiosk.device_label])}
           subtitle={describeKiosk(kiosk)}
-          trailing={<KioskConnectionPill kiosk={kiosk} />}
+          pill={getKioskPill(t, kiosk)}
           onPress={() => navigation.navigate(SETUP_ROUTES.kioskForm, { id: kiosk.id })}
         />
       )}

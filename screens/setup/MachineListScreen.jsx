@@ -4,6 +4,7 @@ import { SetupList } from '../../components/setup/SetupList.jsx';
 import { SETUP_ICONS } from '../../constants/setupIcons.js';
 import { useArchiveTabs } from '../../hooks/setup/useArchiveTabs.js';
 import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
+import { joinTextParts } from '../../utils/textParts.js';
 
 export function MachineListScreen({ navigation }) {
   const { t } = useTranslation('setup');
@@ -19,7 +20,10 @@ export function MachineListScreen({ navigation }) {
         <ListRow
           icon={SETUP_ICONS.machines}
           title={machine.code}
-          subtitle={`${machine.name} · ${t('machines.cycle', { seconds: machine.ideal_cycle_sec })}`}
+          subtitle={joinTextParts([
+            machine.name,
+            t('machines.cycle', { seconds: machine.ideal_cycle_sec }),
+          ])}
           onPress={() => navigation.navigate(SETUP_ROUTES.machineForm, { id: machine.id })}
         />
       )}

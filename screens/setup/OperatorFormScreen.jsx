@@ -41,9 +41,9 @@ function OperatorForm({ operator }) {
     callableName: 'saveOperator',
     schema: operatorSchema,
     record: operator,
-    defaults: { full_name: '', badge_no: '', language: null, active: true, enrolsNext: false },
-    onSaved({ id, enrolsNext }) {
-      if (enrolsNext) navigation.replace(FACE_ROUTES.enrolment, { operatorId: id });
+    defaults: { full_name: '', badge_no: '', language: null, active: true, opensEnrolment: false },
+    onSaved({ id, opensEnrolment }) {
+      if (opensEnrolment) navigation.replace(FACE_ROUTES.enrolment, { operatorId: id });
       else navigation.goBack();
     },
   });
@@ -90,7 +90,7 @@ function OperatorForm({ operator }) {
       ) : (
         <RowGroup>
           <FormSwitchField
-            name="enrolsNext"
+            name="opensEnrolment"
             icon="scan-outline"
             label={t('operators.enrolNext')}
             hint={t('operators.enrolNextHint')}

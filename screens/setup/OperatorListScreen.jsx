@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { InitialsAvatar } from '../../components/common/InitialsAvatar.jsx';
 import { ListRow } from '../../components/common/ListRow.jsx';
-import { TonePill } from '../../components/common/TonePill.jsx';
 import { SetupList } from '../../components/setup/SetupList.jsx';
 import { useArchiveTabs } from '../../hooks/setup/useArchiveTabs.js';
 import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
@@ -10,11 +9,11 @@ export function OperatorListScreen({ navigation }) {
   const { t } = useTranslation('setup');
   const listProps = useArchiveTabs('operators', 'full_name');
 
-  function renderPill(operator) {
-    if (operator.archived) return undefined;
-    if (!operator.active) return <TonePill label={t('operators.inactive')} />;
-    if (!operator.enrolled_at) return <TonePill tone="idle" label={t('operators.notEnrolled')} />;
-    return undefined;
+  function getPill(operator) {
+    if (operator.archived) return null;
+    if (!operator.active) return { label: t('operators.inactive') };
+    if (!operator.enrolled_at) return { tone: 'idle', label: t('operators.notEnrolled') };
+    return null;
   }
 
   return (
@@ -28,7 +27,7 @@ export function OperatorListScreen({ navigation }) {
           leading={<InitialsAvatar name={operator.full_name} />}
           title={operator.full_name}
           subtitle={t('operators.badge', { number: operator.badge_no })}
-          trailing={renderPill(operator)}
+          pill={getPill(operator)}
           onPress={() => navigation.navigate(SETUP_ROUTES.operatorForm, { id: operator.id })}
         />
       )}

@@ -11,9 +11,9 @@ import { ListRow } from '../../components/common/ListRow.jsx';
 import { NoticeBanner } from '../../components/common/NoticeBanner.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { ScreenLayout } from '../../components/common/ScreenLayout.jsx';
-import { UnsentItemsNotice } from '../../components/setup/KioskStatus.jsx';
 import { PairingCodeCard } from '../../components/setup/PairingCodeCard.jsx';
 import { FieldCard } from '../../components/setup/SetupForm.jsx';
+import { UnsentItemsNotice } from '../../components/setup/UnsentItemsNotice.jsx';
 import { SETUP_ICONS } from '../../constants/setupIcons.js';
 import { useKioskPairingForm } from '../../hooks/setup/useKioskPairingForm.js';
 import { usePlantData } from '../../hooks/staff/usePlantData.js';
@@ -46,7 +46,7 @@ function PairingForm({ pairing, machineCode }) {
         variant="secondary"
         icon={SETUP_ICONS.kiosks}
         label={t('pairing.thisDevice.action')}
-        onPress={pairing.askToPairThisDevice}
+        onPress={pairing.openDeviceDialog}
       />
       <ConfirmDialog
         icon={SETUP_ICONS.kiosks}

@@ -9,10 +9,11 @@ import { FieldCard, SetupForm } from '../../components/setup/SetupForm.jsx';
 import { useRecordForm } from '../../hooks/setup/useSetupForm.js';
 import { usePlantData } from '../../hooks/staff/usePlantData.js';
 import { sortByText } from '../../utils/textSorting.js';
+import { formatTimezoneName } from '../../utils/timezoneName.js';
 
 const toTimezoneOption = (name, description) => ({
   value: name,
-  label: name.replaceAll('_', ' '),
+  label: formatTimezoneName(name),
   description,
 });
 
@@ -23,13 +24,8 @@ function listTimezoneOptions(currentTimezone) {
   );
   const current =
     options.find(({ value }) => value === currentTimezone) ?? toTimezoneOption(currentTimezone);
-  return [
-    current,
-    ...sortByText(
-      options.filter((option) => option !== current),
-      'label',
-    ),
-  ];
+  const otherOptions = options.filter((option) => option !== current);
+  return [current, ...sortByText(otherOptions, 'label')];
 }
 
 export function PlantSettingsScreen() {

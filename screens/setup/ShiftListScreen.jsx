@@ -1,7 +1,6 @@
 import { MINUTE_MS, toLocalDate } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow.jsx';
-import { TonePill } from '../../components/common/TonePill.jsx';
 import { SetupList } from '../../components/setup/SetupList.jsx';
 import { ShiftWeekChart } from '../../components/setup/ShiftWeekChart.jsx';
 import { SETUP_ICONS } from '../../constants/setupIcons.js';
@@ -12,6 +11,7 @@ import { useWeekdayText } from '../../hooks/setup/useWeekdayText.js';
 import { usePlantData } from '../../hooks/staff/usePlantData.js';
 import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
 import { formatShiftHours } from '../../utils/shiftHours.js';
+import { joinTextParts } from '../../utils/textParts.js';
 
 export function ShiftListScreen({ navigation }) {
   const { t } = useTranslation('setup');
@@ -22,21 +22,20 @@ export function ShiftListScreen({ navigation }) {
   const listProps = useArchiveTabs('shifts', 'start_time');
   const currentShifts = listProps.records.filter((shift) => !shift.archived);
 
-  function renderRow(shift) {
+  function getStartPill(shift) {
     const startsLater = !shift.archived && shift.valid_from > toLocalDate(now, plant.timezone);
+    if (!startsLater) return null;
+    const date = formatDate(shift.valid_from, 'short');
+    return { tone: 'brand', label: t('shifts.from', { date }) };
+  }
+
+  function renderRow(shift) {
     return (
       <ListRow
         icon={SETUP_ICONS.shifts}
         title={shift.name}
-        subtitle={`${formatShiftHours(shift)} · ${formatWeekdays(shift.weekdays)}`}
-        trailing={
-          startsLater ? (
-            <TonePill
-              tone="brand"
-              label={t('shifts.from', { date: formatDate(shift.valid_from, 'short') })}
-            />
-          ) : undefined
-        }
+        subtitle={joinTextParts([formatShiftHours(shift), formatWeekdays(shift.weekdays)])}
+        pill={getStartPill(shift)}
         onPress={() => navigation.navigate(SETUP_ROUTES.shiftForm, { id: shift.id })}
       />
     );

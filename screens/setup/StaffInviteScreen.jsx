@@ -1,6 +1,6 @@
 import { staffInviteSchema } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../components/common/form/FormTextField.jsx';
+import { EmailField } from '../../components/auth/EmailField.jsx';
 import { NoticeBanner } from '../../components/common/NoticeBanner.jsx';
 import { FieldCard, SetupForm } from '../../components/setup/SetupForm.jsx';
 import { StaffProfileFields } from '../../components/setup/StaffProfileFields.jsx';
@@ -27,13 +27,7 @@ export function StaffInviteScreen() {
   return (
     <SetupForm form={form} title={t('staffUsers.add')} submitLabel={t('staffUsers.sendInvite')}>
       <FieldCard>
-        <FormTextField
-          name="email"
-          label={t('fields.email')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <EmailField autoComplete="off" />
         <StaffProfileFields />
       </FieldCard>
       <NoticeBanner icon="mail-outline" message={t('staffUsers.inviteNotice')} />

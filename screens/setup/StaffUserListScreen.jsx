@@ -2,21 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { InitialsAvatar } from '../../components/common/InitialsAvatar.jsx';
 import { ListRow } from '../../components/common/ListRow.jsx';
 import { NoticeBanner } from '../../components/common/NoticeBanner.jsx';
-import { TonePill } from '../../components/common/TonePill.jsx';
 import { SetupList } from '../../components/setup/SetupList.jsx';
 import { useLiveQuery } from '../../hooks/staff/useLiveQuery.js';
 import { useStaffUser } from '../../hooks/staff/useStaffUser.js';
 import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
 import { STAFF_USERS_QUERY } from '../../services/api/queries/setupQueries.js';
-import { sortByText } from '../../utils/textSorting.js';
+import { sortActiveFirst } from '../../utils/textSorting.js';
 
 export function StaffUserListScreen({ navigation }) {
   const { t } = useTranslation('setup');
   const { uid } = useStaffUser();
   const query = useLiveQuery(STAFF_USERS_QUERY);
-  const staffUsers = sortByText(query.records, 'display_name').sort(
-    (first, second) => second.active - first.active,
-  );
+  const staffUsers = sortActiveFirst(query.records, 'display_name');
   const getRoleName = (staffUser) => t(`common:roles.${staffUser.role}`);
 
   const renderRow = (staffUser) => (
@@ -28,7 +25,7 @@ export function StaffUserListScreen({ navigation }) {
           : staffUser.display_name
       }
       subtitle={`${getRoleName(staffUser)}\n${staffUser.email}`}
-      trailing={staffUser.active ? undefined : <TonePill label={t('staffUsers.deactivated')} />}
+      pill={staffUser.active ? null : { label: t('staffUsers.deactivated') }}
       onPress={() => navigation.navigate(SETUP_ROUTES.staffUserForm, { id: staffUser.id })}
     />
   );

@@ -1,7 +1,6 @@
 import { MINUTE_MS, toLocalDate } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow.jsx';
-import { TonePill } from '../../components/common/TonePill.jsx';
 import { SetupList } from '../../components/setup/SetupList.jsx';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useNow } from '../../hooks/common/useNow.js';
@@ -20,15 +19,13 @@ export function WorkOrderListScreen({ navigation }) {
   const now = useNow(MINUTE_MS);
   const listProps = useQueryTabs(WORK_ORDER_QUERIES, sortWorkOrders);
 
-  function renderDuePill({ due_date: dueDate, status }) {
-    if (!dueDate) return undefined;
+  function getDuePill({ due_date: dueDate, status }) {
+    if (!dueDate) return null;
     const date = formatDate(dueDate, 'short');
     const isOverdue = status === 'open' && dueDate < toLocalDate(now, plant.timezone);
-    return isOverdue ? (
-      <TonePill tone="idle" label={t('workOrders.overdue', { date })} />
-    ) : (
-      <TonePill label={t('workOrders.due', { date })} />
-    );
+    return isOverdue
+      ? { tone: 'idle', label: t('workOrders.overdue', { date }) }
+      : { label: t('workOrders.due', { date }) };
   }
 
   return (
@@ -41,7 +38,7 @@ export function WorkOrderListScreen({ navigation }) {
         <ListRow
           title={workOrder.number}
           subtitle={`${workOrder.product}\n${t('workOrders.ordered', { quantity: workOrder.qty_ordered })}`}
-          trailing={renderDuePill(workOrder)}
+          pill={getDuePill(workOrder)}
           onPress={() => navigation.navigate(SETUP_ROUTES.workOrderForm, { id: workOrder.id })}
         />
       )}

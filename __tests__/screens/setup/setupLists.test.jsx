@@ -15,6 +15,13 @@ async function addJobCards(plant, cardCount) {
   }
 }
 
+async function renderCloseOrderDialog() {
+  const app = await renderSetup(await createWorkingPlant(), 'Work orders');
+  await app.press(/^WO-1042, Drive shaft/);
+  await app.press('Close work order');
+  return app;
+}
+
 test('the guide offers the first step that is missing', async () => {
   const plant = await createTestPlant();
   await Promise.all([plant.addRecord('machines'), plant.addRecord('operators')]);
@@ -41,6 +48,13 @@ test('one tap adds the usual reasons, with the five standard downtime reasons', 
   );
 });
 
+test('a screen reader is told the status in a row’s pill', async () => {
+  const plant = await createTestPlant();
+  await plant.addRecord('operators');
+  const app = await renderSetup(plant, 'Operators');
+  expect(await app.findByLabelText(/^Priya Nair, .*, Face not enrolled$/)).toBeOnTheScreen();
+});
+
 test('an archived machine moves to the Archived tab', async () => {
   const plant = await createTestPlant();
   await plant.addRecord('machines');
@@ -57,12 +71,12 @@ test('an archived machine moves to the Archived tab', async () => {
 });
 
 test('closing a work order first says what happens to its open cards', async () => {
-  const plant = await createWorkingPlant();
-  const app = await renderSetup(plant, 'Work orders');
-  await app.press(/^WO-1042, Drive shaft/);
-  await app.press('Close work order');
+  const app = await renderCloseOrderDialog();
   expect(await app.findByText(/Its open job card leaves the kiosks/)).toBeOnTheScreen();
+});
 
+test('a work order that is closed offers to reopen', async () => {
+  const app = await renderCloseOrderDialog();
   await app.press('Close it');
   expect(await app.findByText('Reopen work order')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { OPEN_CARD_STATUSES } from '@shiftmark/domain';
 
 /** Finished cards accumulate without bound, so their lists hold only the latest by due date. */
-export const FINISHED_CARD_LIMIT = 2000;
+const FINISHED_CARD_LIMIT = 2000;
 
 const LATEST_CARDS = { orderBy: [['due_date', 'desc']], limit: FINISHED_CARD_LIMIT };
 

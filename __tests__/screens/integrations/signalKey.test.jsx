@@ -1,4 +1,4 @@
-import { renderStaffApp } from '../../../test-utils/renderApp.jsx';
+import { renderSetup } from '../../../test-utils/setupScreens.js';
 import { createTestPlant } from '../../../test-utils/testPlant.js';
 import { issueTestKey, postSignalBody } from '../../../test-utils/testSignals.js';
 
@@ -6,9 +6,7 @@ async function openSignalKey({ hasKey }) {
   const plant = await createTestPlant();
   const machine = await plant.addRecord('machines');
   const key = hasKey ? await issueTestKey(plant, machine.id) : null;
-  const app = await renderStaffApp(plant, 'admin');
-  await app.press('Setup', 'tab');
-  await app.press(/^Machines, /);
+  const app = await renderSetup(plant, 'Machines');
   await app.press(/^CNC-04/);
   await app.press(/^Machine signals/);
   const signal = { machineId: machine.id, state: 'run', partCount: 0, ts: Date.now() };
@@ -22,7 +20,7 @@ test('a copied new key lets the machine signal, and the screen shows the signal'
   const [[copiedKey]] = app.services.clipboard.copyText.mock.calls;
 
   await postSignalBody(copiedKey, signal);
-  expect(await app.findByText('Receiving signals')).toBeTruthy();
+  expect(await app.findByText('Receiving signals')).toBeOnTheScreen();
 });
 
 test('an existing key is not shown again', async () => {

@@ -1,16 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { NoticeBanner } from '../common/NoticeBanner.jsx';
-import { TonePill } from '../common/TonePill.jsx';
-
-export function KioskConnectionPill({ kiosk }) {
-  const { t } = useTranslation('setup');
-  return kiosk.isOnline ? (
-    <TonePill tone="running" icon="wifi" label={t('kiosks.online')} />
-  ) : (
-    <TonePill icon="cloud-offline" label={t('kiosks.offline')} />
-  );
-}
 
 /** Warns that revoking `kiosk` leaves items on it, known or possible. Renders nothing otherwise. */
 export function UnsentItemsNotice({ kiosk }) {

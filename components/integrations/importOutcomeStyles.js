@@ -1,10 +1,5 @@
-export const KIND_ICONS = {
-  'job-cards': 'albums-outline',
-  operators: 'people-outline',
-  machines: 'hardware-chip-outline',
-};
-
-export const OUTCOME_LOOKS = {
+/** The tone and icon of each outcome of an imported row. */
+export const OUTCOME_STYLES = {
   error: { tone: 'down', icon: 'alert-circle' },
   create: { tone: 'running', icon: 'add' },
   update: { tone: 'brand', icon: 'sync' },
