@@ -1,3 +1,5 @@
+// This import comes first, because each function reads the global options when it is defined.
+import './lib/globalOptions.js';
 import { initializeApp } from 'firebase-admin/app';
 
 initializeApp();

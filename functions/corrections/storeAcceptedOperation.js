@@ -7,6 +7,7 @@ import {
 } from '@shiftmark/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { fetchRecord, fetchRecords } from '../lib/firestoreReads.js';
+import { fetchActiveKiosk } from '../pairing/activeKiosks.js';
 import {
   buildRevision,
   getEffectiveChanges,
@@ -39,14 +40,16 @@ export async function storeAcceptedClosing(transaction, { operation, edit, plant
 async function openOrEndInterval(transaction, { plantRef, collectionName, fields }) {
   const { startField, endField, lockField } = INTERVAL_FIELDS[collectionName];
   const { machine_id: machineId, client_id: id, [startField]: startAt } = fields;
-  const queryMachine = (name) => plantRef.collection(name).where('machine_id', '==', machineId);
-  const laterRecords = queryMachine(collectionName).where(startField, '>', startAt);
+  const laterRecords = plantRef
+    .collection(collectionName)
+    .where('machine_id', '==', machineId)
+    .where(startField, '>', startAt);
   const lockPath = getLockPath(machineId);
   const lockRef = getPlantDocumentRef(plantRef, lockPath);
 
-  const [[next], [kiosk], lock] = await Promise.all([
+  const [[next], kiosk, lock] = await Promise.all([
     fetchRecords(laterRecords.orderBy(startField).limit(1), transaction),
-    fetchRecords(queryMachine('kiosks').where('active', '==', true), transaction),
+    fetchActiveKiosk({ plantRef, machineId }, transaction),
     fetchRecord(lockRef, transaction),
   ]);
   if (next || !kiosk || lock?.[lockField]) {

@@ -27,7 +27,7 @@ export function defineCallable(
 ) {
   const countCall = createRateGuard(callsPerMinute);
 
-  return onCall({ maxInstances: 10, ...options }, async (request) => {
+  return onCall(options, async (request) => {
     assertSizeLimit(request.data, maxBytes);
     if (request.auth) await countCall(request.auth.uid);
 

@@ -7,33 +7,37 @@ import { fetchRecord } from '../lib/firestoreReads.js';
 import { createRefusal } from '../lib/refusals.js';
 import { assertSizeLimit, createRateGuard, parseRequestData } from '../lib/requestLimits.js';
 import { closeKioskRecords } from '../records/closing.js';
+import { fetchActiveKiosk } from './activeKiosks.js';
 import { getPairingCodeRef } from './pairingCodes.js';
 
 const MAX_BYTES = 1024;
 const ATTEMPTS_PER_MINUTE = 20;
 const countAttempt = createRateGuard(ATTEMPTS_PER_MINUTE);
 
+const createCodeRefusal = () =>
+  createRefusal('not-found', { key: 'auth:pairing.unknownCode', field: 'code' });
+
 /** Uses up `code`, and replaces the machine's active kiosk with a new one, in one transaction. */
 function redeemPairingCode(firestore, code, now) {
   return firestore.runTransaction(async (transaction) => {
     const codeRef = getPairingCodeRef(firestore, code);
     const grant = await fetchRecord(codeRef, transaction);
-    if (!grant || grant.expires_at < now) {
-      throw createRefusal('not-found', { key: 'auth:pairing.unknownCode', field: 'code' });
-    }
+    if (!grant || grant.expires_at < now) throw createCodeRefusal();
 
     const { plant_id, machine_id, device_label } = grant;
-    const kiosksRef = firestore.collection(`plants/${plant_id}/kiosks`);
-    const activeKiosks = await transaction.get(
-      kiosksRef.where('machine_id', '==', machine_id).where('active', '==', true),
-    );
+    const plantRef = firestore.doc(`plants/${plant_id}`);
+    const machine = await fetchRecord(plantRef.collection('machines').doc(machine_id), transaction);
+    if (!machine || machine.archived) throw createCodeRefusal();
+
+    const kiosksRef = plantRef.collection('kiosks');
+    const previousKiosk = await fetchActiveKiosk({ plantRef, machineId: machine_id }, transaction);
     const pairing = { kiosk_uid: randomUUID(), plant_id, machine_id, paired_at: now };
     const claims = { role: 'kiosk', plant_id, machine_id };
     // Signed before the commit, so that a missing IAM role does not revoke the working kiosk.
     const token = await getAuth().createCustomToken(pairing.kiosk_uid, claims);
 
     transaction.delete(codeRef);
-    activeKiosks.forEach(({ ref }) => transaction.update(ref, { active: false }));
+    if (previousKiosk) transaction.update(kiosksRef.doc(previousKiosk.id), { active: false });
     transaction.create(kiosksRef.doc(pairing.kiosk_uid), {
       machine_id,
       device_label,

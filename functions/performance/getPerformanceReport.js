@@ -10,7 +10,7 @@ import {
   splitIntoChunks,
   toMonth,
 } from '@shiftmark/domain';
-import { fetchPlantCalendar } from './plantCalendar.js';
+import { fetchPlantCalendar } from '../lib/plantCalendar.js';
 import { fetchRollupsOfDates } from './rollupDocuments.js';
 import { fetchOpenSpans } from './sourceRecords.js';
 

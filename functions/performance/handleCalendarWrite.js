@@ -35,9 +35,9 @@ function findFirstChangedDate({ before, after, timezone, now }) {
  * alone, but a new shift takes over time that is already stored as "Outside shifts".
  */
 export async function handleShiftWrite({ plantRef, before, after, now }) {
-  if (!(await hasRollups(plantRef))) return;
-  const { timezone } = await fetchRecord(plantRef);
-  const fromDate = findFirstChangedDate({ before, after, timezone, now });
+  const plant = await fetchRecord(plantRef);
+  if (!plant || !(await hasRollups(plantRef))) return;
+  const fromDate = findFirstChangedDate({ before, after, timezone: plant.timezone, now });
   if (fromDate) await rebuildPlantRollups({ plantRef, now, fromDate });
 }
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { canSessionTimeOut, DAY_MS, MAX_REPORT_DAYS } from '@shiftmark/domain';
 import { fetchRecord } from '../lib/firestoreReads.js';
-import { fetchPlantCalendar } from './plantCalendar.js';
+import { fetchPlantCalendar } from '../lib/plantCalendar.js';
 import { refreshRollups, ROLLUP_PARTS } from './refreshRollups.js';
 import { SUMMARIZED_ENTRY_FIELDS } from './sourceRecords.js';
 

@@ -1,29 +1,16 @@
-import { reportRequestSchema, STAFF_ROLES, toRecord } from '@shiftmark/domain';
-import { getFirestore } from 'firebase-admin/firestore';
-import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { reportRequestSchema, STAFF_ROLES } from '@shiftmark/domain';
 import { defineCallable } from '../lib/defineCallable.js';
+import { definePlantTrigger, defineWriteTrigger } from '../lib/defineTrigger.js';
 import { getPerformanceReport } from './getPerformanceReport.js';
 import { handlePlantWrite, handleShiftWrite } from './handleCalendarWrite.js';
 import { handleRecordWrite } from './handleRecordWrite.js';
 
 const REBUILD_OPTIONS = { memory: '1GiB', timeoutSeconds: 540 };
 
-function describeWrite(event) {
-  const { before, after } = event.data;
-  return {
-    plantRef: getFirestore().doc(`plants/${event.params.plantId}`),
-    before: toRecord(before),
-    after: toRecord(after),
-    // A delete has no commit time here, so its refresh is never skipped.
-    writtenAt: after.exists ? after.updateTime.toMillis() : Infinity,
-    now: Date.now(),
-  };
-}
-
 function defineRollupTrigger(collectionName) {
-  return onDocumentWritten(
-    { document: `plants/{plantId}/${collectionName}/{recordId}`, retry: true },
-    (event) => handleRecordWrite({ ...describeWrite(event), collectionName }),
+  return defineWriteTrigger(collectionName, ({ committedAt, ...write }) =>
+    // A delete has no commit time, so its refresh is never skipped.
+    handleRecordWrite({ ...write, collectionName, writtenAt: committedAt?.toMillis() ?? Infinity }),
   );
 }
 
@@ -41,12 +28,15 @@ export const rollUpSession = defineRollupTrigger('checkSessions');
 export const rollUpDowntime = defineRollupTrigger('downtimeEvents');
 export const rollUpRunInterval = defineRollupTrigger('runIntervals');
 
-export const rollUpShiftChange = onDocumentWritten(
-  { document: 'plants/{plantId}/shifts/{shiftId}', ...REBUILD_OPTIONS },
-  (event) => handleShiftWrite(describeWrite(event)),
-);
+// One at a time, so that a rebuild with older shifts cannot finish after one with newer shifts.
+export const rollUpShiftChange = defineWriteTrigger('shifts', handleShiftWrite, {
+  ...REBUILD_OPTIONS,
+  maxInstances: 1,
+  concurrency: 1,
+});
 
-export const rollUpTimezoneChange = onDocumentUpdated(
-  { document: 'plants/{plantId}', ...REBUILD_OPTIONS },
-  (event) => handlePlantWrite(describeWrite(event)),
-);
+// A long history can exceed the timeout, and each retry would read all of it again.
+export const rollUpTimezoneChange = definePlantTrigger(handlePlantWrite, {
+  ...REBUILD_OPTIONS,
+  retry: false,
+});

@@ -1,6 +1,6 @@
 import { addDaysToDate, getWindowKey, splitIntoChunks, toLocalDate } from '@shiftmark/domain';
 import { fetchRecords } from '../lib/firestoreReads.js';
-import { fetchPlantCalendar } from './plantCalendar.js';
+import { fetchPlantCalendar } from '../lib/plantCalendar.js';
 import { groupWindowsByMonth, ROLLUP_PARTS } from './refreshRollups.js';
 import { fetchMonthRollups, updateMonthRollups } from './rollupDocuments.js';
 import { TIME_SOURCES } from './sourceRecords.js';

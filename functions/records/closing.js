@@ -21,7 +21,7 @@ function closeRecord({ plantRef, collectionName, id, endAt, details }) {
 }
 
 /** Ends an open downtime event and releases the machine's lock. A closed one is left as it is. */
-export function closeDowntime({ plantRef, downtimeId, endAt }) {
+function closeDowntime({ plantRef, downtimeId, endAt }) {
   return closeRecord({ plantRef, collectionName: 'downtimeEvents', id: downtimeId, endAt });
 }
 

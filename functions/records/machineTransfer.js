@@ -1,5 +1,6 @@
+import { compareText } from '@shiftmark/domain';
 import { fetchRecord, fetchRecords } from '../lib/firestoreReads.js';
-import { fetchOpenRecords } from './openRecords.js';
+import { fetchOperatorSessions } from './openRecords.js';
 import { updateRecord } from './recordUpdates.js';
 
 const collectionName = 'checkSessions';
@@ -15,11 +16,11 @@ async function fetchNeighbouringSessions({ plantRef, session, now }) {
   const groups = await Promise.all([
     fetchRecords(earlier.limit(1)),
     fetchRecords(later.orderBy('check_in_at').limit(1)),
-    fetchOpenRecords({ plantRef, collectionName, field: 'operator_id', value: operatorId }),
+    fetchOperatorSessions({ plantRef, operatorId }),
   ]);
   const sessionsById = new Map([session, ...groups.flat()].map((record) => [record.id, record]));
   return [...sessionsById.values()].sort(
-    (first, second) => first.check_in_at - second.check_in_at || (first.id < second.id ? -1 : 1),
+    (first, second) => first.check_in_at - second.check_in_at || compareText(first.id, second.id),
   );
 }
 

@@ -2,7 +2,7 @@ import { INTERVAL_FIELDS } from '@shiftmark/domain';
 import { fetchRecords } from '../lib/firestoreReads.js';
 
 /** Returns the open sessions or downtime events whose `field` equals `value`. */
-export function fetchOpenRecords({ plantRef, collectionName, field, value }, transaction) {
+function fetchOpenRecords({ plantRef, collectionName, field, value }, transaction) {
   const query = plantRef
     .collection(collectionName)
     .where(field, '==', value)
@@ -18,6 +18,12 @@ export function fetchOpenMachineRecords({ plantRef, collectionName, machineId },
 /** Returns the open sessions that have the job card. */
 export function fetchCardSessions({ plantRef, jobCardId }, transaction) {
   const filter = { field: 'job_card_id', value: jobCardId };
+  return fetchOpenRecords({ plantRef, collectionName: 'checkSessions', ...filter }, transaction);
+}
+
+/** Returns the open sessions of the operator. */
+export function fetchOperatorSessions({ plantRef, operatorId }, transaction) {
+  const filter = { field: 'operator_id', value: operatorId };
   return fetchOpenRecords({ plantRef, collectionName: 'checkSessions', ...filter }, transaction);
 }
 

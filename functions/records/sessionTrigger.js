@@ -3,6 +3,7 @@ import { refreshCardStatus } from './cardStatus.js';
 import { closeSessionDowntime } from './closing.js';
 import { refreshMachineStatus } from './machineStatus.js';
 import { closeTransferredSessions } from './machineTransfer.js';
+import { applyPendingEvents } from './pendingEvents.js';
 import { flagRecord, flagTimeAndApprover, isNewFromKiosk, wasActiveAt } from './reviewFlags.js';
 import { refreshShiftFields } from './shiftAttribution.js';
 
@@ -40,6 +41,7 @@ async function handleCheckIn(write) {
 
 async function handleCheckOut({ plantRef, after: session, now }) {
   const { machine_id: machineId, job_card_id: jobCardId, check_out_at: closedAt } = session;
+  await applyPendingEvents({ plantRef, machineId, now });
   await closeSessionDowntime({ plantRef, sessionId: session.id, closedAt });
   if (jobCardId) await refreshCardStatus({ plantRef, jobCardId });
   await refreshMachineStatus({ plantRef, machineId, now, changedAt: closedAt });

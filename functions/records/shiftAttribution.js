@@ -1,5 +1,6 @@
-import { EVENT_TIME_FIELDS, expandShiftVersions, resolveShiftFields } from '@shiftmark/domain';
-import { fetchRecord, fetchRecords } from '../lib/firestoreReads.js';
+import { EVENT_TIME_FIELDS, resolveShiftFields } from '@shiftmark/domain';
+import { fetchRecord } from '../lib/firestoreReads.js';
+import { fetchPlantSchedule } from '../lib/plantCalendar.js';
 import { getEffectiveChanges } from './recordUpdates.js';
 
 /** Derives a new or re-timed record's shift again, since a kiosk's cached shifts may be old. */
@@ -7,14 +8,10 @@ export async function refreshShiftFields({ plantRef, collectionName, before, aft
   const timeField = EVENT_TIME_FIELDS[collectionName];
   if (!after || before?.[timeField] === after[timeField]) return;
 
-  const [plant, shiftRecords] = await Promise.all([
-    fetchRecord(plantRef),
-    fetchRecords(plantRef.collection('shifts')),
-  ]);
-  if (!plant) return;
-  const calendar = { shifts: expandShiftVersions(shiftRecords), timezone: plant.timezone };
+  const schedule = await fetchPlantSchedule(plantRef);
+  if (!schedule) return;
   const getChanges = (record) =>
-    getEffectiveChanges(record, resolveShiftFields({ ...calendar, timestamp: record[timeField] }));
+    getEffectiveChanges(record, resolveShiftFields({ ...schedule, timestamp: record[timeField] }));
   const needsUpdate = (record) => Object.keys(getChanges(record)).length > 0;
 
   // A re-timed record is always read again: the trigger of an earlier edit may have run since.

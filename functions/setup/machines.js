@@ -1,6 +1,6 @@
 import { buildMachineRecord, machineSchema } from '@shiftmark/domain';
-import { fetchRecords } from '../lib/firestoreReads.js';
 import { createRefusal } from '../lib/refusals.js';
+import { fetchActiveKiosk } from '../pairing/activeKiosks.js';
 import { defineRecordCallable, saveRecord } from './saveRecord.js';
 
 export const saveMachine = defineRecordCallable(machineSchema, (request) =>
@@ -10,11 +10,7 @@ export const saveMachine = defineRecordCallable(machineSchema, (request) =>
 );
 
 export async function getMachineArchiveChanges({ transaction, plantRef }, machine, archived) {
-  const kiosks = await fetchRecords(
-    plantRef.collection('kiosks').where('machine_id', '==', machine.id).where('active', '==', true),
-    transaction,
-  );
-  if (archived && kiosks.length > 0) {
+  if (archived && (await fetchActiveKiosk({ plantRef, machineId: machine.id }, transaction))) {
     throw createRefusal('failed-precondition', { key: 'setup:refusals.machineHasKiosk' });
   }
   return { archived };

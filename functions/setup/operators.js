@@ -1,7 +1,7 @@
 import { addDeactivationTime, buildOperatorRecord, operatorSchema } from '@shiftmark/domain';
 import { removeFaceData, UNENROLLED_FIELDS } from '../face/credentialChanges.js';
-import { fetchRecords } from '../lib/firestoreReads.js';
 import { createRefusal } from '../lib/refusals.js';
+import { fetchOperatorSessions } from '../records/openRecords.js';
 import { defineRecordCallable, saveRecord } from './saveRecord.js';
 
 export const saveOperator = defineRecordCallable(operatorSchema, (request) =>
@@ -17,11 +17,8 @@ export async function getOperatorArchiveChanges(request, operator, archived) {
   const changes = addDeactivationTime(operator, { archived }, now);
   if (!archived) return changes;
 
-  const openSessions = await fetchRecords(
-    plantRef
-      .collection('checkSessions')
-      .where('operator_id', '==', operator.id)
-      .where('check_out_at', '==', null),
+  const openSessions = await fetchOperatorSessions(
+    { plantRef, operatorId: operator.id },
     transaction,
   );
   if (openSessions.length > 0) {

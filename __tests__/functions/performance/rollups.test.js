@@ -155,6 +155,14 @@ describe('calendar changes', () => {
     expect(await plant.fetchValues('good')).toEqual({ morning: 5 });
   });
 
+  test('a shift write in a deleted plant succeeds, so that it is not retried', async () => {
+    const plant = await createPlant();
+    await plant.syncRecord('productionEntries', buildEntry('08:00', { good: 5 }));
+    await plant.plantRef.delete();
+    const write = { plantRef: plant.plantRef, before: MORNING, after: null, now: LATER };
+    await expect(handleShiftWrite(write)).resolves.toBeUndefined();
+  });
+
   test('an edited shift leaves a past report alone, also after a rebuild', async () => {
     const plant = await createPlant([MORNING]);
     await plant.syncRecord('checkSessions', buildSession('06:00', '14:00'));

@@ -58,6 +58,16 @@ describe("ending a signal's stop at the kiosk", () => {
     });
   });
 
+  test("stands when the trigger of the kiosk's next stop runs first", async () => {
+    const downtime = await scenario.addSignalDowntime(10);
+    await kiosk.send(build.endDowntime({ session, downtime, minute: 20 }));
+    await kiosk.send(build.startDowntime({ session, minute: 90 }));
+    expect(await fetchDowntimeAfterTriggers(downtime)).toMatchObject({
+      end_at: getTestTime(20),
+      reason_id: null,
+    });
+  });
+
   test('keeps the end that a signal has already given it', async () => {
     const downtime = await scenario.addSignalDowntime(10, { end_at: getTestTime(25) });
     await kiosk.send(build.endDowntime({ session, downtime, minute: 20 }));

@@ -32,6 +32,17 @@ test('a check-out ends the open downtime at the same time', async () => {
   expect(await scenario.fetchDowntime(downtime)).toMatchObject({ end_at: getTestTime(30) });
 });
 
+test.each(['deliverAll', 'deliverReversed'])(
+  "a check-out ends the signal's stop that its operator classified (%s)",
+  async (deliver) => {
+    const downtime = await scenario.addSignalDowntime(10);
+    await kiosk.send(build.classifyDowntime({ session, downtime, minute: 15 }));
+    await kiosk.send(build.checkOut({ session, minute: 30 }));
+    await triggers[deliver]();
+    expect(await scenario.fetchDowntime(downtime)).toMatchObject({ end_at: getTestTime(30) });
+  },
+);
+
 test('a check-out leaves the follow-on downtime open', async () => {
   await kiosk.send(build.checkOut({ session, minute: 30 }));
   const followOn = await kiosk.send(build.startDowntime({ session: null, minute: 30 }));
