@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { MAX_SIGNALS_PER_REQUEST, parseSignalBody, SECOND_MS } from '@shiftmark/domain';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
@@ -12,11 +13,14 @@ const MAX_REQUESTS_PER_MINUTE = 120;
 
 const rateLimiter = new RateLimiterMemory({ points: MAX_REQUESTS_PER_MINUTE, duration: 60 });
 
-function assertAcceptableRequest(request) {
+function assertPostMethod(request) {
   if (request.method !== 'POST') {
     throw new SignalRefusal(405, 'The method must be POST.', { headers: { Allow: 'POST' } });
   }
-  if (request.rawBody?.length > MAX_BODY_BYTES) {
+}
+
+function assertBodySize(byteCount) {
+  if (byteCount > MAX_BODY_BYTES) {
     throw new SignalRefusal(413, `The body must not exceed ${MAX_BODY_BYTES} bytes.`);
   }
 }
@@ -37,10 +41,12 @@ async function authenticateMachine(firestore, request) {
   return owner;
 }
 
-// Gateways often omit Content-Type, so the raw body is parsed whatever that header says.
-function parseJsonBody(request) {
+/** Gateways often omit Content-Type. The runtime then leaves the body unread, with no `rawBody`. */
+async function readJsonBody(request) {
+  const body = request.rawBody ?? (await buffer(request));
+  assertBodySize(body.length);
   try {
-    return JSON.parse(request.rawBody);
+    return JSON.parse(body);
   } catch {
     throw new SignalRefusal(400, 'body must be valid JSON.', { field: 'body' });
   }
@@ -60,7 +66,8 @@ function parseSignals(body, now) {
 }
 
 async function storeRequestSignals(request) {
-  assertAcceptableRequest(request);
+  assertPostMethod(request);
+  assertBodySize(Number(request.headers['content-length']));
   const firestore = getFirestore();
   const { plant_id: plantId, machine_id: machineId } = await authenticateMachine(
     firestore,
@@ -68,7 +75,7 @@ async function storeRequestSignals(request) {
   );
 
   const now = Date.now();
-  const signals = parseSignals(parseJsonBody(request), now);
+  const signals = parseSignals(await readJsonBody(request), now);
   if (signals.some((signal) => signal.machine_id !== machineId)) {
     throw createKeyRefusal(`The machine key belongs to machineId "${machineId}" only.`);
   }
@@ -80,7 +87,7 @@ async function storeRequestSignals(request) {
 
 /** The HTTPS endpoint for machine signals. `docs/signals.md` describes its protocol. */
 export const postSignal = onRequest(
-  { invoker: 'public', maxInstances: 10, timeoutSeconds: 120 },
+  { invoker: 'public', timeoutSeconds: 120 },
   async (request, response) => {
     try {
       response.json(await storeRequestSignals(request));

@@ -33,6 +33,17 @@ test('reads an ISO time with its offset', async () => {
   expect(await plant.fetchRecords('machineSignals')).toMatchObject([{ ts: signal.ts }]);
 });
 
+test('reads a body that has no Content-Type', async () => {
+  const { key, signal } = await createConnectedMachine();
+  // `fetch` adds a Content-Type for a string, and none for bytes.
+  const response = await fetch(getPostSignalUrl(), {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${key}` },
+    body: Buffer.from(JSON.stringify(signal)),
+  });
+  expect(await response.json()).toEqual({ stored: 1, duplicates: 0 });
+});
+
 test('changes nothing when a time repeats', async () => {
   const { plant, key, signal } = await createConnectedMachine();
   await postSignalBody(key, signal);
@@ -95,6 +106,12 @@ describe('answers 401 for', () => {
     expect((await postSignalBody(otherKey, signal)).status).toBe(401);
   });
 
+  test("the key of another plant's machine", async () => {
+    const { signal } = await createConnectedMachine();
+    const { key: foreignKey } = await createConnectedMachine();
+    expect((await postSignalBody(foreignKey, signal)).status).toBe(401);
+  });
+
   test('an archived machine', async () => {
     const { key, signal } = await createConnectedMachine({ archived: true });
     expect((await postSignalBody(key, signal)).status).toBe(401);
@@ -111,7 +128,7 @@ test('answers 413 to 501 signals', async () => {
   expect((await postSignalBody(key, Array(501).fill(signal))).status).toBe(413);
 });
 
-test('answers 413 to a body above 256 KB', async () => {
+test('answers 413 to a body above 256 KiB', async () => {
   const { key, signal } = await createConnectedMachine();
   const response = await postSignalBody(key, { ...signal, note: 'x'.repeat(256 * 1024) });
   expect(response.status).toBe(413);
