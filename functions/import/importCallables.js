@@ -6,7 +6,6 @@ import {
   IMPORT_OPTION_VALUES,
   IMPORT_TIMEOUT_SECONDS,
   integerBetween,
-  MAX_IMPORT_BYTES,
   MAX_IMPORT_COLUMNS,
 } from '@shiftmark/domain';
 import { object, string } from 'yup';
@@ -17,8 +16,8 @@ import { ImportFileError } from './parsing/importErrors.js';
 import { parseImportFile } from './parsing/parseImportFile.js';
 import { planImport } from './planning/planImport.js';
 
-const BASE64_EXPANSION = 4 / 3;
-const MAX_SETTINGS_BYTES = 4096;
+// Holds a file of MAX_IMPORT_BYTES in base64, which is a third larger, and the settings.
+const MAX_REQUEST_BYTES = 7 * 1024 * 1024;
 
 const columnIndexSchema = integerBetween(0, MAX_IMPORT_COLUMNS - 1).notRequired();
 const allFields = Object.values(IMPORT_FIELDS).flat();
@@ -36,7 +35,7 @@ const previewSchema = object({
 
 const IMPORT_CALLABLE = {
   roles: ADMIN_ROLES,
-  maxBytes: MAX_IMPORT_BYTES * BASE64_EXPANSION + MAX_SETTINGS_BYTES,
+  maxBytes: MAX_REQUEST_BYTES,
   callsPerMinute: 30,
   options: { memory: '1GiB', concurrency: 2, timeoutSeconds: IMPORT_TIMEOUT_SECONDS },
 };
