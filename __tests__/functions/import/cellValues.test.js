@@ -69,7 +69,7 @@ describe('dates', () => {
     expect(listField(result, 'due_date')).toEqual(['2027-03-04']);
   });
 
-  test.each(['31/02/2027', 'next week', '27-01-18', '1900-01-01'])(
+  test.each(['31/02/2027', 'next week', '27-01-18', '1900-01-01', '25 Apr 2207'])(
     '%s is an error',
     async (text) => {
       const { rows } = await parseDueDates([text]);
@@ -90,6 +90,8 @@ describe('quantities', () => {
     '1\u00a0200',
     "1'200",
     '1.2E+03',
+    '1.200E+03',
+    '1,200E+03',
     '١٢٠٠',
   ])('%s is 1200', async (text) => {
     expect(listField(await parseQuantities([text]), 'qty_planned')).toEqual([1200]);
@@ -118,6 +120,7 @@ describe('quantities', () => {
     ['Infinity', 'import:problems.invalid.integer'],
     ['#REF!', 'import:problems.formulaError'],
     ['1.5', 'common:validation.integerBetween'],
+    ['1.200E+00', 'common:validation.integerBetween'],
     ['-5', 'common:validation.integerBetween'],
     ['0', 'common:validation.integerBetween'],
   ])('%p is an error', async (text, key) => {

@@ -109,13 +109,27 @@ describe('a workbook', () => {
     ]);
   });
 
-  test('with a value in the last cell of a sheet is refused', async () => {
+  async function parseEditedWorkbook(searchValue, replacement) {
     const files = unzipSync(await createWorkbook(sheets));
-    const strayRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
     const sheetXml = Buffer.from(files['xl/worksheets/sheet2.xml']).toString();
-    files['xl/worksheets/sheet2.xml'] = strToU8(sheetXml.replace('</sheetData>', strayRow));
+    files['xl/worksheets/sheet2.xml'] = strToU8(sheetXml.replace(searchValue, replacement));
+    return parseImportFile({ kind: 'job-cards', bytes: Buffer.from(zipSync(files)) });
+  }
 
-    await expect(parseOperators(Buffer.from(zipSync(files)))).rejects.toMatchObject({
+  test('gives a row error for a cell that shows a formula error', async () => {
+    const errorCell = '<c r="E4" t="e"><f>1/0</f><v>#DIV/0!</v></c>';
+    const { rows } = await parseEditedWorkbook(/<c r="E4".*?<\/c>/, errorCell);
+    expect(rows[0].problems).toMatchObject([
+      { field: 'ideal_cycle_sec', key: 'import:problems.formulaError' },
+    ]);
+  });
+
+  test.each([
+    ['has a value in the last cell', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'],
+    ['unpacks to over 40 MB', ' '.repeat(40 * 2 ** 20)],
+  ])('is refused when it %s', async (description, addedXml) => {
+    const parsing = parseEditedWorkbook('</sheetData>', `${addedXml}</sheetData>`);
+    await expect(parsing).rejects.toMatchObject({
       details: { key: 'import:fileErrors.workbookTooLarge' },
     });
   });

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@shiftmark/domain';
+import { addDaysToDate } from '@shiftmark/domain';
 import { format, isExists, isValid, parse } from 'date-fns';
 import { ar } from 'date-fns/locale/ar';
 import { de } from 'date-fns/locale/de';
@@ -15,15 +15,17 @@ const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$|^(\d{4})(\d{2})(\d{2})
 // With hyphens the year must have four digits, since 27-01-18 could also be year first.
 const YEAR_LAST = /^(\d{1,2})(?:[/.] ?(\d{1,2})[/.] ?(\d{2}|\d{4})|-(\d{1,2})-(\d{4}))$/;
 const SERIAL_NUMBER = /^(\d{5})([.,]\d+)?$/;
-const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+const SERIAL_EPOCH_DATE = '1899-12-30';
 
 const MONTH_NAME_LOCALES = [enUS, es, ar, de, fr];
 const MONTH_NAME_FORMATS = ['d MMMM yyyy', 'MMMM d yyyy', 'd MMMM yy', 'EEEE MMMM d yyyy'];
 const REFERENCE_DATE = new Date(MIN_YEAR + 50, 0, 1);
 
+const isAcceptedYear = (year) => year >= MIN_YEAR && year <= MAX_YEAR;
+
 function toIsoDate(yearText, month, day) {
   const year = Number(yearText) + (yearText.length === 2 ? MIN_YEAR : 0);
-  const isAccepted = year >= MIN_YEAR && year <= MAX_YEAR && isExists(year, month - 1, Number(day));
+  const isAccepted = isAcceptedYear(year) && isExists(year, month - 1, Number(day));
   return isAccepted ? format(new Date(year, month - 1, day), 'yyyy-MM-dd') : null;
 }
 
@@ -32,7 +34,7 @@ function parseMonthNameDate(text) {
   for (const locale of MONTH_NAME_LOCALES) {
     for (const pattern of MONTH_NAME_FORMATS) {
       const date = parse(words.trim(), pattern, REFERENCE_DATE, { locale });
-      if (isValid(date) && date.getFullYear() >= MIN_YEAR) return format(date, 'yyyy-MM-dd');
+      if (isValid(date) && isAcceptedYear(date.getFullYear())) return format(date, 'yyyy-MM-dd');
     }
   }
   return null;
@@ -45,8 +47,7 @@ function parseUnambiguousDate(text) {
   if (yearFirst) return toIsoDate(...yearFirst);
 
   const serial = getCapturedGroups(text, SERIAL_NUMBER);
-  if (serial)
-    return parseUnambiguousDate(new Date(SERIAL_EPOCH + serial[0] * DAY_MS).toJSON().slice(0, 10));
+  if (serial) return parseUnambiguousDate(addDaysToDate(SERIAL_EPOCH_DATE, Number(serial[0])));
 
   return /\p{L}{3}/u.test(text) ? parseMonthNameDate(text) : null;
 }

@@ -1,12 +1,13 @@
 import { getAsciiNumberText } from './cellText.js';
 
+// A number has digit groups or an exponent, never both, so 1.200E+03 can only be 1200.
 const NOTATIONS = {
   point: {
-    pattern: /^[+-]?([1-9]\d{0,2}([, ']\d{3})+|\d*)(\.\d*)?(e[+-]?\d+)?$/i,
+    pattern: /^[+-]?([1-9]\d{0,2}([, ']\d{3})+(\.\d*)?|\d*(\.\d*)?(e[+-]?\d+)?)$/i,
     groups: /[, ']/g,
   },
   comma: {
-    pattern: /^[+-]?([1-9]\d{0,2}([. ']\d{3})+|\d*)(,\d*)?(e[+-]?\d+)?$/i,
+    pattern: /^[+-]?([1-9]\d{0,2}([. ']\d{3})+(,\d*)?|\d*(,\d*)?(e[+-]?\d+)?)$/i,
     groups: /[. ']/g,
   },
 };

@@ -42,8 +42,9 @@ export function readCell(field, cell, notations) {
   }
 
   const createResult = (message) => ({ problem: { ...message, value: getCellExcerpt(cell) } });
-  if (SPREADSHEET_ERROR.test(text))
+  if (SPREADSHEET_ERROR.test(text)) {
     return createResult(createImportMessage('problems.formulaError'));
+  }
 
   const value = CELL_READERS[field.type](cell, notations);
   if (value === null) return createResult(createImportMessage(`problems.invalid.${field.type}`));

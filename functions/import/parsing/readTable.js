@@ -79,8 +79,9 @@ export async function readTable({ kind, bytes, encoding }) {
   }
   const signature = bytes.toString('hex', 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE) throw new ImportFileError('legacyWorkbook');
-  if (signature === ZIP_SIGNATURE)
+  if (signature === ZIP_SIGNATURE) {
     return { table: splitAtHeader(await readXlsxTable(kind, bytes)) };
+  }
 
   const text = decodeText(bytes, encoding);
   assertNotBinary(text);

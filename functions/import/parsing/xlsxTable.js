@@ -1,5 +1,4 @@
-import { sumBy } from '@shiftmark/domain';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { isBlankCell } from './cellText.js';
 import { selectTable } from './headerRow.js';
@@ -9,6 +8,7 @@ const MAX_UNZIPPED_BYTES = 40 * 1024 * 1024;
 const MAX_WORKBOOK_CELLS = 3_000_000;
 
 const FILLED_CELL_ADDRESS = /[<:]c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
+const ERROR_CELL_TYPE = /([<:]c [^<>]*?)\bt="e"/g;
 
 const toColumnNumber = (letters) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
@@ -23,25 +23,39 @@ function countSheetCells(sheetXml) {
   return columnCount * rowCount;
 }
 
-function isWithinLimits(bytes) {
+function unzipWorkbook(bytes) {
   let unzippedSize = 0;
-  const sheetFiles = unzipSync(bytes, {
-    filter({ name, originalSize }) {
+  return unzipSync(bytes, {
+    filter({ originalSize }) {
       unzippedSize += originalSize;
-      return unzippedSize <= MAX_UNZIPPED_BYTES && name.includes('worksheets/');
+      if (unzippedSize > MAX_UNZIPPED_BYTES) throw new ImportFileError('workbookTooLarge');
+      return true;
     },
   });
-  const cellCount = sumBy(Object.values(sheetFiles), (file) => countSheetCells(strFromU8(file)));
-  return unzippedSize <= MAX_UNZIPPED_BYTES && cellCount <= MAX_WORKBOOK_CELLS;
+}
+
+/** The reader takes a cell such as #N/A for an empty one. As text, it becomes a row error. */
+const convertErrorCellsToText = (sheetXml) => sheetXml.replace(ERROR_CELL_TYPE, '$1t="str"');
+
+/** Checks the workbook's size, and returns it with its error cells as text. */
+function prepareWorkbook(bytes) {
+  const files = unzipWorkbook(bytes);
+  let cellCount = 0;
+  for (const name of Object.keys(files).filter((fileName) => fileName.includes('worksheets/'))) {
+    const sheetXml = strFromU8(files[name]);
+    cellCount += countSheetCells(sheetXml);
+    files[name] = strToU8(convertErrorCellsToText(sheetXml));
+  }
+  if (cellCount > MAX_WORKBOOK_CELLS) throw new ImportFileError('workbookTooLarge');
+  return Buffer.from(zipSync(files, { level: 0 }));
 }
 
 async function readSheets(bytes) {
   try {
-    if (isWithinLimits(bytes)) return await readExcelFile(bytes);
-  } catch {
-    throw new ImportFileError('unreadable');
+    return await readExcelFile(prepareWorkbook(bytes));
+  } catch (error) {
+    throw error instanceof ImportFileError ? error : new ImportFileError('unreadable');
   }
-  throw new ImportFileError('workbookTooLarge');
 }
 
 /** Returns `{ sheetName, rows, headerIndex }` of the workbook's sheet with the best header. */

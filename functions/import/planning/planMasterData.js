@@ -20,8 +20,7 @@ const COLLECTION_RULES = {
     completeChanges: (machine, changes) => changes,
   },
   operators: {
-    buildRecord: (values, now) =>
-      buildOperatorRecord({ active: true, language: null, ...values }, now),
+    buildRecord: (values) => buildOperatorRecord({ active: true, language: null, ...values }),
     selectEditable: ({ badge_no, ...editable }) => editable,
     completeChanges: addDeactivationTime,
   },
