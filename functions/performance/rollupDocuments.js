@@ -1,7 +1,7 @@
 import { decodeRollupDays, encodeRollupDays } from '@shiftmark/domain';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { fetchRecords } from '../lib/firestoreReads.js';
-import { selectMachineRecords } from './sourceRecords.js';
+import { queryRecords } from './sourceRecords.js';
 
 function getRollupRef({ plantRef, machineId, month }) {
   return plantRef.collection('rollups').doc(`${machineId}_${month}`);
@@ -32,7 +32,7 @@ export function updateMonthRollups(target, transform) {
 /** Returns `{ machineId, rollups }` for each machine, with only `dates`, which are in `month`. */
 export async function fetchRollupsOfDates({ plantRef, machineId, month, dates }) {
   const records = await fetchRecords(
-    selectMachineRecords(plantRef, 'rollups', machineId)
+    queryRecords(plantRef, 'rollups', machineId)
       .where('month', '==', month)
       .select('machine_id', ...dates.map((date) => new FieldPath('days', date))),
   );

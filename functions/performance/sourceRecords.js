@@ -1,6 +1,8 @@
 import {
   applySignalTimeout,
   canSessionTimeOut,
+  INTERVAL_FIELDS,
+  QUANTITY_FIELDS,
   toDowntimeSpans,
   toRunSpans,
   toSessionSpans,
@@ -9,20 +11,20 @@ import { fetchRecord, fetchRecords } from '../lib/firestoreReads.js';
 
 /** The collections whose records cover time. A record is open while its end is null. */
 export const TIME_SOURCES = {
-  sessions: { collection: 'checkSessions', startField: 'check_in_at', endField: 'check_out_at' },
-  downtimeEvents: { collection: 'downtimeEvents', startField: 'start_at', endField: 'end_at' },
+  sessions: { collection: 'checkSessions', ...INTERVAL_FIELDS.checkSessions },
+  downtimeEvents: { collection: 'downtimeEvents', ...INTERVAL_FIELDS.downtimeEvents },
   runIntervals: { collection: 'runIntervals', startField: 'start_at', endField: 'end_at' },
 };
 
 /** Returns the query of a collection's records: one machine's, or all when `machineId` is absent. */
-export function selectMachineRecords(plantRef, collectionName, machineId) {
+export function queryRecords(plantRef, collectionName, machineId) {
   const collection = plantRef.collection(collectionName);
   return machineId ? collection.where('machine_id', '==', machineId) : collection;
 }
 
 function fetchClosedRecords(source, { plantRef, machineId, startAt, endAt }) {
   return fetchRecords(
-    selectMachineRecords(plantRef, source.collection, machineId)
+    queryRecords(plantRef, source.collection, machineId)
       .where(source.endField, '>', startAt)
       .where(source.startField, '<', endAt)
       .orderBy(source.endField)
@@ -32,7 +34,7 @@ function fetchClosedRecords(source, { plantRef, machineId, startAt, endAt }) {
 
 function fetchOpenRecords(source, { plantRef, machineId, endAt }) {
   return fetchRecords(
-    selectMachineRecords(plantRef, source.collection, machineId)
+    queryRecords(plantRef, source.collection, machineId)
       .where(source.endField, '==', null)
       .where(source.startField, '<', endAt),
   );
@@ -40,15 +42,16 @@ function fetchOpenRecords(source, { plantRef, machineId, endAt }) {
 
 /** Reads what `getLastActivityAt` needs of one session: its latest entry and its downtime. */
 async function fetchSessionActivity(plantRef, session) {
-  const selectOfSession = (name) => plantRef.collection(name).where('session_id', '==', session.id);
+  const querySessionRecords = (name) =>
+    plantRef.collection(name).where('session_id', '==', session.id);
   const [entries, downtimeEvents] = await Promise.all([
     fetchRecords(
-      selectOfSession('productionEntries')
+      querySessionRecords('productionEntries')
         .where('status', '==', 'valid')
         .orderBy('recorded_at', 'desc')
         .limit(1),
     ),
-    fetchRecords(selectOfSession('downtimeEvents')),
+    fetchRecords(querySessionRecords('downtimeEvents')),
   ]);
   return { entries, downtimeEvents };
 }
@@ -121,17 +124,14 @@ export const SUMMARIZED_ENTRY_FIELDS = [
   'recorded_at',
   'operator_id',
   'status',
-  'good',
-  'rejected',
-  'rework',
-  'scrap',
+  ...QUANTITY_FIELDS,
   'reason_ids',
   'ideal_cycle_sec',
 ];
 
 export function fetchEntries({ plantRef, machineId, startAt, endAt }) {
   return fetchRecords(
-    selectMachineRecords(plantRef, 'productionEntries', machineId)
+    queryRecords(plantRef, 'productionEntries', machineId)
       .where('recorded_at', '>=', startAt)
       .where('recorded_at', '<', endAt)
       .select(...SUMMARIZED_ENTRY_FIELDS),

@@ -39,8 +39,8 @@ export async function applyCardEvent(transaction, { plantRef, event }) {
   );
 
   cardChanges.forEach((changes, index) => {
-    if (changes)
-      transaction.update(plantRef.collection('jobCards').doc(jobCardIds[index]), changes);
+    const cardRef = plantRef.collection('jobCards').doc(jobCardIds[index]);
+    if (changes) transaction.update(cardRef, changes);
   });
   if (nextCardId !== session.job_card_id) {
     transaction.update(sessionRef, { job_card_id: nextCardId });

@@ -56,7 +56,9 @@ export async function saveRecord(
   const record = await fetchRecord(plantRef.collection(collectionName).doc(id), transaction);
   await assertKeyIsAvailable(request, collectionName);
 
-  if (record)
+  if (record) {
     writeRecordChanges(transaction, plantRef, collectionName, record, buildChanges(record));
-  else writeNewRecord(transaction, plantRef, collectionName, id, buildRecord());
+  } else {
+    writeNewRecord(transaction, plantRef, collectionName, id, buildRecord());
+  }
 }

@@ -37,11 +37,16 @@ describe('editing an entry', () => {
     ]);
   });
 
-  test("to another card moves its quantity and takes that card's cycle time", async () => {
-    const { id } = await plant.addRecord('jobCards', { ideal_cycle_sec: 12 });
+  test('to another card moves its quantity', async () => {
+    const { id } = await plant.addRecord('jobCards');
     await correct(editEntry, entry, { good: 50, job_card_id: id });
     expect(await scenario.fetchCard()).toMatchObject({ qty_good: 30 });
     expect(await plant.fetchRecord('jobCards', id)).toMatchObject({ qty_good: 50 });
+  });
+
+  test("to another card takes that card's cycle time", async () => {
+    const { id } = await plant.addRecord('jobCards', { ideal_cycle_sec: 12 });
+    await correct(editEntry, entry, { good: 50, job_card_id: id });
     expect(await scenario.fetchEntry(entry)).toMatchObject({ ideal_cycle_sec: 12 });
   });
 
