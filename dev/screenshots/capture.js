@@ -52,8 +52,9 @@ runScript(async ({ addCleanup }) => {
     for (const [sceneName, scene] of Object.entries(scenes)) {
       if (!new RegExp(scenePattern).test(sceneName)) continue;
       console.log(`${area}: ${sceneName}`);
-      if (!(await runScene(sceneName, scene, { browser, metroUrl, outputDirectory, getDemoPlant })))
-        failureCount += 1;
+      const context = { browser, metroUrl, outputDirectory, getDemoPlant };
+      const hasFinished = await runScene(sceneName, scene, context);
+      if (!hasFinished) failureCount += 1;
     }
   }
   console.log(`Screenshots are in screenshots/. Failed scenes: ${failureCount}.`);

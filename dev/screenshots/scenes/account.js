@@ -3,6 +3,15 @@ import { createStaffAccount } from '../../../test-utils/testAccounts.js';
 import { createTestPlant } from '../../../test-utils/testPlant.js';
 import { clickControl, waitForText } from '../sceneTools.js';
 
+/** Runs in the page, where AsyncStorage reads from `localStorage`. */
+function failPairingReads() {
+  const { getItem } = globalThis.Storage.prototype;
+  globalThis.Storage.prototype.getItem = function getItemOrThrow(key) {
+    if (key.endsWith('kioskPairing')) throw new Error(`Reading "${key}" failed.`);
+    return getItem.call(this, key);
+  };
+}
+
 export const scenes = {
   async launcher({ openApp, capture }) {
     const page = await openApp({ query: '' });
@@ -56,6 +65,23 @@ export const scenes = {
     const page = await openApp({ account, beforeLoad });
     await waitForText(page, /Can’t reach the server|taking too long/);
     await capture(page, 'unreachable');
+  },
+
+  async storageFailed({ openApp, capture }) {
+    const beforeLoad = (page) => page.addInitScript(failPairingReads);
+    const page = await openApp({ beforeLoad });
+    await waitForText(page, 'Can’t read this device’s storage');
+    await capture(page, 'storage-failed');
+  },
+
+  async crash({ openApp, capture }) {
+    // The date formatters throw on an unknown time zone.
+    const plant = await createTestPlant({ timezone: 'Nowhere/Unknown' });
+    const page = await openApp({ account: await createStaffAccount(plant, 'manager') });
+    await waitForText(page, 'Reload screen');
+    // Expo's development overlay reports the same error above the page.
+    await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+    await capture(page, 'crash');
   },
 
   async account({ openApp, capture }) {

@@ -6,6 +6,7 @@ import { clickControl, waitForText } from '../sceneTools.js';
 
 const LIGHT_PHONE = { sizes: ['phone'], schemes: ['light'] };
 const ARABIC_PHONE = { ...LIGHT_PHONE, language: 'ar' };
+const SPANISH_PHONE = { sizes: ['smallPhone'], schemes: ['light'], language: 'es' };
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villalobos de la Cruz';
 
 // Each list, the row that opens its form, and a text that shows the form has loaded.
@@ -105,6 +106,7 @@ export const scenes = {
     const page = await openSetup(openApp, await createTestPlant());
     await capture(page, 'tab-new-plant');
     await capture(page, 'tab-new-plant', ARABIC_PHONE);
+    await capture(page, 'tab-new-plant', SPANISH_PHONE);
     for (const [name, title] of LISTS) {
       await openList(page, title);
       await waitForText(page, /No .* yet|Add first colleague/);
@@ -121,10 +123,12 @@ export const scenes = {
       await page.getByRole('button', { name: rowName }).last().waitFor();
       await capture(page, `list-${name}`);
       await capture(page, `list-${name}`, ARABIC_PHONE);
+      await capture(page, `list-${name}`, SPANISH_PHONE);
       await clickControl(page, rowName);
       await waitForText(page, formText);
       await capture(page, `form-${name}`);
       await capture(page, `form-${name}`, ARABIC_PHONE);
+      await capture(page, `form-${name}`, SPANISH_PHONE);
       await clickControl(page, formText);
       await capture(page, `confirm-${name}`, { sizes: ['smallPhone'], schemes: ['light'] });
       await clickControl(page, 'Not now');
@@ -189,6 +193,17 @@ export const scenes = {
     await page.route(/Listen\/channel/, () => {});
     await openList(page, 'Work orders');
     await capture(page, 'loading-list', LIGHT_PHONE);
+  },
+
+  async queryError({ openApp, capture }) {
+    const page = await openSetup(openApp, await createTestPlant());
+    // The rules deny a query of a collection that they do not name.
+    await page.route(/Listen\/channel/, (route) =>
+      route.continue({ postData: route.request().postData()?.replaceAll('workOrders', 'unknown') }),
+    );
+    await openList(page, 'Work orders');
+    await waitForText(page, 'This didn’t load');
+    await capture(page, 'error-list');
   },
 
   async offline({ openApp, capture }) {
