@@ -18,6 +18,7 @@ const deployedFunctions = jest.requireActual('../../../functions/index.js');
 const ADMIN = ['admin'];
 const SUPERVISING = ['supervisor', 'admin'];
 const DENIAL_CODES = ['unauthenticated', 'permission-denied'];
+const WRONG_TYPE_VALUES = [{ nested: 1 }, [[1, 2]], [null]];
 const EMBEDDING = Buffer.alloc(192, 9).toString('base64');
 const IMPORT_FILE = {
   kind: 'operators',
@@ -197,6 +198,21 @@ describe.each(Object.entries(CALLABLES))('%s', (functionName, [allowedNames, bui
     expect(JSON.stringify(outcomes)).not.toMatch(
       new RegExp(`${ids.machine}|${ids.operator}|Priya`),
     );
+  });
+
+  test('refuses a request or a field of the wrong type', async () => {
+    const request = buildRequest(ids);
+    const invalidRequests = [
+      'text',
+      ...Object.keys(request).flatMap((field) =>
+        WRONG_TYPE_VALUES.map((value) => ({ ...request, [field]: value })),
+      ),
+    ];
+    const codes = new Set();
+    for (const data of invalidRequests) {
+      codes.add((await callAs(allowedNames[0], functionName, data)).code);
+    }
+    expect([...codes]).toEqual(['invalid-argument']);
   });
 
   // An earlier call may have changed the record, so a refusal over its state still counts.

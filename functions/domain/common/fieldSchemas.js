@@ -11,9 +11,13 @@ export const INVALID_MESSAGE = createMessage('common:validation.invalid');
 
 const convertEmptyToNull = (value, originalValue) => (originalValue === '' ? null : value);
 
+/** Yup's own `trim` and `lowercase` throw a TypeError for an array or an object. */
+const createTextTransform = (convertText) => (value) =>
+  typeof value === 'string' ? convertText(value) : value;
+
 export function requiredText(maxLength) {
   return string()
-    .trim()
+    .transform(createTextTransform((text) => text.trim()))
     .max(maxLength, createMessage('common:validation.tooLong', { count: maxLength }))
     .required(REQUIRED_MESSAGE);
 }
@@ -34,9 +38,14 @@ export function documentId() {
     .required(REQUIRED_MESSAGE);
 }
 
+/** Yup's own `number` casts the array [1, 2] to 1. */
+export function scalarNumber() {
+  return number().transform((value, originalValue) => (Array.isArray(originalValue) ? NaN : value));
+}
+
 export function integerBetween(min, max) {
   const message = createMessage('common:validation.integerBetween', { min, max });
-  return number()
+  return scalarNumber()
     .typeError(message)
     .integer(message)
     .min(min, message)
@@ -53,5 +62,7 @@ export function isoDate() {
 }
 
 export function emailAddress() {
-  return requiredText(254).lowercase().email(createMessage('common:validation.email'));
+  return requiredText(254)
+    .transform(createTextTransform((text) => text.toLowerCase()))
+    .email(createMessage('common:validation.email'));
 }

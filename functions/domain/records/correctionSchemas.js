@@ -1,4 +1,4 @@
-import { number, object, string } from 'yup';
+import { object } from 'yup';
 import {
   createMessage,
   documentId,
@@ -8,6 +8,7 @@ import {
   optionalText,
   REQUIRED_MESSAGE,
   requiredText,
+  scalarNumber,
 } from '../common/index.js';
 import { entryValuesSchema, MAX_REMARKS_LENGTH } from './entries.js';
 import { EARLIEST_EVENT_TIME } from './eventTimes.js';
@@ -17,7 +18,7 @@ export const MAX_EDIT_REASON_LENGTH = 250;
 /** Keeps a record with its revisions far below Firestore's limit of 1 MiB. */
 export const MAX_REVISION_COUNT = 200;
 
-const eventTime = number()
+const eventTime = scalarNumber()
   .typeError(INVALID_MESSAGE)
   .integer(INVALID_MESSAGE)
   .min(EARLIEST_EVENT_TIME, createMessage('records:validation.timeTooEarly'))
@@ -48,13 +49,8 @@ export const voidEntrySchema = correctionSchema;
 
 export const explainDowntimeSchema = correctionSchema.shape({
   reason_id: documentId(),
-  remarks: string()
-    .trim()
-    .max(
-      MAX_REMARKS_LENGTH,
-      createMessage('common:validation.tooLong', { count: MAX_REMARKS_LENGTH }),
-    )
-    .nullable(),
+  // Absent remarks keep the stored ones.
+  remarks: optionalText(MAX_REMARKS_LENGTH).default(undefined),
 });
 
 export const retimeDowntimeSchema = correctionSchema.shape({

@@ -1,5 +1,4 @@
-import { number } from 'yup';
-import { createMessage, integerBetween, REQUIRED_MESSAGE } from '../common/index.js';
+import { createMessage, integerBetween, REQUIRED_MESSAGE, scalarNumber } from '../common/index.js';
 
 const ARABIC_INDIC_ZERO = 0x0660;
 
@@ -24,7 +23,7 @@ export function typedInteger(min, max) {
 
 /** A number typed as text, with a decimal point or a decimal comma. */
 export function typedDecimal() {
-  return number()
+  return scalarNumber()
     .transform(createTextParser(/^-?(\d+\.?\d*|\.\d+)$/))
     .typeError(createMessage('setup:validation.notNumber'))
     .required(REQUIRED_MESSAGE);

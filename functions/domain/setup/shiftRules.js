@@ -1,10 +1,11 @@
-import { array, number, object, string } from 'yup';
+import { array, object, string } from 'yup';
 import {
   createMessage,
   INVALID_MESSAGE,
   nullWhenEmpty,
   REQUIRED_MESSAGE,
   requiredText,
+  scalarNumber,
 } from '../common/index.js';
 import { toMinuteOfDay } from '../time/index.js';
 import { typedInteger } from './numberSchemas.js';
@@ -83,7 +84,7 @@ export const shiftSchema = object({
     createMessage('setup:validation.breakOutsideShift'),
     createShiftTest(isBreakInsideShift),
   ),
-  weekdays: array(number().oneOf(ISO_WEEKDAYS, INVALID_MESSAGE).required(INVALID_MESSAGE))
+  weekdays: array(scalarNumber().oneOf(ISO_WEEKDAYS, INVALID_MESSAGE).required(INVALID_MESSAGE))
     .transform((weekdays) => (Array.isArray(weekdays) ? [...new Set(weekdays)].sort() : weekdays))
     .min(1, createMessage('setup:validation.noWeekday'))
     .default(() => ISO_WEEKDAYS),
