@@ -11,11 +11,9 @@ export function InputBox({
   icon,
   trailing,
   hasError = false,
-  InputComponent = TextInput,
   onFocus,
   onBlur,
   style,
-  inputStyle,
   ...inputProps
 }) {
   const { colors, isDark } = useTheme();
@@ -26,7 +24,7 @@ export function InputBox({
   return (
     <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid, style]}>
       {icon && <AppIcon name={icon} color="textMuted" />}
-      <InputComponent
+      <TextInput
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
@@ -43,11 +41,10 @@ export function InputBox({
           styles.input,
           { textAlign: isRtl ? 'right' : 'left' },
           inputProps.multiline && styles.multiline,
-          inputStyle,
         ]}
         {...inputProps}
       />
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -77,5 +74,7 @@ export const createInputBoxStyles = ({ colors, tones, radii, sizes, space, text 
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // An icon button's own padding replaces that of the box.
+  trailing: { marginEnd: -space.md },
   multiline: { minHeight: sizes.control * 2, paddingTop: space.md, textAlignVertical: 'top' },
 });

@@ -24,22 +24,27 @@ export function ListRow({
   ...surfaceProps
 }) {
   const styles = useThemedStyles(createStyles);
-  const chevron = onPress ? <AppIcon name="chevron-forward" size={18} color="textMuted" /> : null;
-  const defaultTrailing = pill ? <TonePill style={styles.pill} {...pill} /> : chevron;
+  const hasChevron = onPress && !pill;
+  const chevron = hasChevron ? (
+    <AppIcon name="chevron-forward" size={18} color="textMuted" />
+  ) : null;
   const content = (
     <>
       {icon ? <IconChip icon={icon} tone={tone} /> : leading}
-      <View style={styles.texts}>
-        <AppText variant="label" color={tone === 'down' ? 'down' : 'text'} numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textMuted" numberOfLines={3}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText variant="label" color={tone === 'down' ? 'down' : 'text'} numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {pill && <TonePill style={styles.pill} {...pill} />}
       </View>
-      {trailing === undefined ? defaultTrailing : trailing}
+      {trailing === undefined ? chevron : trailing}
     </>
   );
 
@@ -54,6 +59,8 @@ export function ListRow({
 
 const createStyles = ({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  texts: { flex: 1 },
-  pill: { maxWidth: '45%' },
+  // The pill moves below texts that need the row's whole width.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  texts: { flexGrow: 1, maxWidth: '100%' },
+  pill: { maxWidth: '100%' },
 });

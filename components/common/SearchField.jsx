@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/theme.js';
 import { IconButton } from './IconButton.jsx';
 import { InputBox } from './InputBox.jsx';
 
@@ -14,7 +12,6 @@ export function SearchField({ value, onChangeText, placeholder, ...inputProps })
       variant="plain"
       label={t('actions.clearSearch')}
       onPress={() => onChangeText('')}
-      style={styles.clearButton}
     />
   );
   return (
@@ -33,5 +30,3 @@ export function SearchField({ value, onChangeText, placeholder, ...inputProps })
     />
   );
 }
-
-const styles = StyleSheet.create({ clearButton: { marginEnd: -SPACE.md } });

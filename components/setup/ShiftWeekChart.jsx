@@ -5,6 +5,7 @@ import { useTheme, useThemedStyles } from '../../hooks/common/useTheme.js';
 import { useWeekdayText } from '../../hooks/setup/useWeekdayText.js';
 import { AppText } from '../common/AppText.jsx';
 import { Card } from '../common/Card.jsx';
+import { DirectionalView } from '../common/DirectionalView.jsx';
 
 const AXIS_HOURS = ['00', '06', '12', '18', '24'];
 const SHIFT_TONES = ['idle', 'brand', 'neutral', 'running', 'planned'];
@@ -28,7 +29,7 @@ export function ShiftWeekChart({ shifts }) {
           <AppText variant="small" color="textMuted" numberOfLines={1} style={styles.weekday}>
             {formatWeekday(weekday)}
           </AppText>
-          <View style={styles.track}>
+          <DirectionalView direction="ltr" style={styles.track}>
             {listWeekdaySpans(shifts, weekday).map(({ shift, startMinute, endMinute }) => (
               <View
                 key={startMinute}
@@ -42,22 +43,24 @@ export function ShiftWeekChart({ shifts }) {
                 ]}
               />
             ))}
-          </View>
+          </DirectionalView>
         </View>
       ))}
       <View style={styles.axis}>
-        {AXIS_HOURS.map((hour) => (
-          <AppText
-            key={hour}
-            variant="small"
-            color="textMuted"
-            centered
-            tabular
-            style={styles.hour}
-          >
-            {hour}
-          </AppText>
-        ))}
+        <DirectionalView direction="ltr" style={styles.hours}>
+          {AXIS_HOURS.map((hour) => (
+            <AppText
+              key={hour}
+              variant="small"
+              color="textMuted"
+              centered
+              tabular
+              style={styles.hour}
+            >
+              {hour}
+            </AppText>
+          ))}
+        </DirectionalView>
       </View>
       <View style={styles.legend}>
         {shifts.map((shift) => (
@@ -73,7 +76,7 @@ export function ShiftWeekChart({ shifts }) {
   );
 }
 
-const WEEKDAY_WIDTH = 52;
+const WEEKDAY_WIDTH = 56;
 const HOUR_WIDTH = 24;
 
 const createStyles = ({ colors, space }) => ({
@@ -82,12 +85,8 @@ const createStyles = ({ colors, space }) => ({
   weekday: { width: WEEKDAY_WIDTH },
   track: { flex: 1, height: 12, borderRadius: 4, backgroundColor: colors.fill, overflow: 'hidden' },
   span: { position: 'absolute', top: 0, bottom: 0, borderEndWidth: 1, borderColor: colors.card },
-  axis: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    marginStart: WEEKDAY_WIDTH - HOUR_WIDTH / 2,
-    marginEnd: -HOUR_WIDTH / 2,
-  },
+  axis: { marginStart: WEEKDAY_WIDTH - HOUR_WIDTH / 2, marginEnd: -HOUR_WIDTH / 2 },
+  hours: { flexDirection: 'row', justifyContent: 'space-between' },
   hour: { width: HOUR_WIDTH },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, marginTop: space.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2, maxWidth: '100%' },

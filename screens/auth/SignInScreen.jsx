@@ -1,7 +1,7 @@
 import { FormikProvider } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BrandedPage } from '../../components/auth/BrandedPage.jsx';
 import { EmailField } from '../../components/auth/EmailField.jsx';
 import { AppButton } from '../../components/common/AppButton.jsx';
@@ -14,6 +14,7 @@ import { IconButton } from '../../components/common/IconButton.jsx';
 import { LanguageSheet } from '../../components/common/LanguageSheet.jsx';
 import { ListRow } from '../../components/common/ListRow.jsx';
 import { RowGroup } from '../../components/common/RowGroup.jsx';
+import { SPACE } from '../../constants/theme.js';
 import { useSignInForm } from '../../hooks/auth/useSignInForm.js';
 import { AUTH_ROUTES } from '../../navigation/routes/appRoutes.js';
 
@@ -43,7 +44,7 @@ export function SignInScreen({ navigation }) {
 
   return (
     <BrandedPage headerAction={languageButton}>
-      <View>
+      <View style={styles.heading}>
         <AppText role="heading" variant="display">
           {t('signIn.title')}
         </AppText>
@@ -90,3 +91,5 @@ export function SignInScreen({ navigation }) {
     </BrandedPage>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: SPACE.xs } });

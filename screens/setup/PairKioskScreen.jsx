@@ -7,9 +7,7 @@ import { FormErrorNotice } from '../../components/common/form/FormErrorNotice.js
 import { FormSelectField } from '../../components/common/form/FormSelectField.jsx';
 import { FormSubmitButton } from '../../components/common/form/FormSubmitButton.jsx';
 import { FormTextField } from '../../components/common/form/FormTextField.jsx';
-import { ListRow } from '../../components/common/ListRow.jsx';
 import { NoticeBanner } from '../../components/common/NoticeBanner.jsx';
-import { RowGroup } from '../../components/common/RowGroup.jsx';
 import { ScreenLayout } from '../../components/common/ScreenLayout.jsx';
 import { PairingCodeCard } from '../../components/setup/PairingCodeCard.jsx';
 import { FieldCard } from '../../components/setup/SetupForm.jsx';
@@ -18,8 +16,6 @@ import { SETUP_ICONS } from '../../constants/setupIcons.js';
 import { useKioskPairingForm } from '../../hooks/setup/useKioskPairingForm.js';
 import { usePlantData } from '../../hooks/staff/usePlantData.js';
 import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
-
-const INSTRUCTION_ICONS = { open: 'tablet-landscape-outline', scan: 'qr-code-outline' };
 
 function PairingForm({ pairing, machineCode }) {
   const { t } = useTranslation('setup');
@@ -74,16 +70,6 @@ function IssuedCode({ pairing: { form, issuedCode } }) {
         renewAction={renewAction}
       />
       <FormErrorNotice />
-      <RowGroup>
-        {Object.entries(INSTRUCTION_ICONS).map(([name, icon]) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            title={t(`pairing.steps.${name}.title`)}
-            subtitle={t(`pairing.steps.${name}.message`)}
-          />
-        ))}
-      </RowGroup>
     </>
   );
 }

@@ -12,6 +12,8 @@ export function SwitchRow({ label, hint, value, onChange, ...rowProps }) {
       <Switch
         value={value}
         thumbColor={FIXED_COLORS.white}
+        // react-native-web's name for the thumb's colour while the switch is on.
+        activeThumbColor={FIXED_COLORS.white}
         trackColor={{ true: tones.planned.chart, false: tones.neutral.chart }}
       />
     </View>

@@ -148,6 +148,7 @@ export const scenes = {
       await openList(page, title);
       await clickControl(page, addLabel);
       await capture(page, `new-${name}`, LIGHT_PHONE);
+      await capture(page, `new-${name}`, ARABIC_PHONE);
       await clickControl(page, /^(Save|Send invitation)$/);
       await capture(page, `invalid-${name}`, { sizes: ['smallPhone'], schemes: ['dark'] });
       await clickControl(page, 'Back');
