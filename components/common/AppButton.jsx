@@ -58,6 +58,7 @@ const createStyles = ({ colors, tones, sizes, space, radii, isKiosk }) => ({
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: sizes.gap + space.xs,
+    paddingVertical: space.xs,
     borderRadius: isKiosk ? radii.tile : radii.field,
     borderWidth: 1,
   },

@@ -47,7 +47,7 @@ const createStyles = ({ colors, radii, space, shadow, isDark }) => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xs / 2,
     borderRadius: radii.field - 1,
   },
   selectedThumb: { backgroundColor: isDark ? colors.hairline : colors.card, ...shadow },

@@ -60,8 +60,8 @@ export function ImportSummaryCard({ counts: { rows, work_orders: workOrders } })
 }
 
 const createStyles = ({ radii, space }) => ({
-  figures: { flexDirection: 'row', gap: space.md },
-  figure: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  figure: { flexGrow: 1, minWidth: '25%' },
   bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: radii.pill, overflow: 'hidden' },
   segment: { minWidth: space.xs },
 });

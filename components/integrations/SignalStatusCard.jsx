@@ -43,12 +43,12 @@ export function SignalStatusCard({ signal }) {
           <StatFigure
             label={t('lastState')}
             value={t(`common:machineStatus.${STATUS_BY_SIGNAL_STATE[signal.state]}`)}
-            style={styles.fill}
+            style={styles.figure}
           />
           <StatFigure
             label={t('partsCounted')}
             value={formatNumber(signal.part_total)}
-            style={styles.fill}
+            style={styles.figure}
           />
         </View>
       )}
@@ -60,10 +60,12 @@ const createStyles = ({ colors, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   figures: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.md,
     borderTopWidth: 1,
     borderColor: colors.hairline,
     paddingTop: space.md,
   },
+  figure: { flexGrow: 1 },
   fill: { flex: 1 },
 });

@@ -76,7 +76,7 @@ export function ShiftWeekChart({ shifts }) {
   );
 }
 
-const WEEKDAY_WIDTH = 56;
+const WEEKDAY_WIDTH = 60;
 const HOUR_WIDTH = 24;
 
 const createStyles = ({ colors, space }) => ({

@@ -16,7 +16,7 @@ export function ProfileCard({ user, plantName }) {
       <AppText variant="title" centered>
         {user.display_name}
       </AppText>
-      <AppText color="textSecondary" centered>
+      <AppText color="textSecondary" centered style={styles.email}>
         {user.email}
       </AppText>
       <TonePill tone="brand" label={roleLabel} style={styles.pill} />
@@ -26,5 +26,6 @@ export function ProfileCard({ user, plantName }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.xl },
+  email: { maxWidth: '100%' },
   pill: { maxWidth: '100%', marginTop: SPACE.xs },
 });
