@@ -4,7 +4,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { callFunction } from '../../../services/api/callFunction.js';
 import { createRollupUpdateQuery } from '../../../services/api/queries/performanceQueries.js';
 import { useServices } from '../../common/useServices.js';
-import { getFetchStatus } from '../fetchStates.js';
+import { getFetchStatus, getOfflineRetryInterval } from '../fetchStates.js';
 import { useLiveQuery } from '../useLiveQuery.js';
 import { usePlantData } from '../usePlantData.js';
 import { useStaffUser } from '../useStaffUser.js';
@@ -34,16 +34,17 @@ function getMinRefreshMs({ fromDate, toDate, filters }, machineCount) {
 
 /**
  * Fetches the report of `request`: `{ fromDate, toDate, groupBy, filters }`. While its screen is
- * focused, a live report refreshes after the rollups change, and as open records age. With
- * `keepsPrevious`, the last report stays as a placeholder while another request loads.
+ * focused, it is retried after a connection error, and a live report refreshes after the rollups
+ * change and as open records age. With `keepsPrevious`, the last report stays as a placeholder
+ * while another request loads.
  */
 export function useReportQuery(request, { isLive = true, keepsPrevious = false } = {}) {
   const { firebase } = useServices();
   const { plant_id: plantId } = useStaffUser();
   const { machines } = usePlantData();
-  const isAutoRefreshing = useIsFocused() && isLive;
+  const isFocused = useIsFocused();
   const updates = useLiveQuery(
-    isAutoRefreshing ? createRollupUpdateQuery(request.filters.machine_id) : null,
+    isFocused && isLive ? createRollupUpdateQuery(request.filters.machine_id) : null,
   );
 
   function getRefreshMs({ state }) {
@@ -51,6 +52,9 @@ export function useReportQuery(request, { isLive = true, keepsPrevious = false }
     const isOutdated = updates.records[0]?.updated_at >= state.data?.computed_at;
     return isOutdated ? minRefreshMs : Math.max(minRefreshMs, MINUTE_MS);
   }
+
+  const getRefetchInterval = (query) =>
+    getOfflineRetryInterval(query) || (isLive && getRefreshMs(query));
 
   const data = toRequestData(request);
   const query = useQuery({
@@ -60,7 +64,7 @@ export function useReportQuery(request, { isLive = true, keepsPrevious = false }
       request,
     }),
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
-    refetchInterval: isAutoRefreshing && getRefreshMs,
+    refetchInterval: isFocused && getRefetchInterval,
     staleTime: MINUTE_MS,
   });
 
