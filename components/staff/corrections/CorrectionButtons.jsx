@@ -30,5 +30,6 @@ export function CorrectionButtons({ collection, record }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  button: { flexBasis: '40%', flexGrow: 1, paddingHorizontal: SPACE.sm },
+  // Two to a row, unless a label needs more than half of it.
+  button: { minWidth: '47%', flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm },
 });

@@ -60,7 +60,7 @@ export function FormTimestampField({ name, fallbackAt }) {
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs + 2 },
-  pickers: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.md },
-  date: { flex: 5 },
-  time: { flex: 3 },
+  pickers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACE.md },
+  date: { flexGrow: 5, flexShrink: 1 },
+  time: { flexGrow: 3 },
 });

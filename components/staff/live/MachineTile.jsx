@@ -57,7 +57,12 @@ export const MachineTile = memo(function MachineTile({ isLarge, onOpen, ...tile 
       ]}
     >
       <View style={styles.line}>
-        <AppText variant={variants.code} weight="bold" numberOfLines={2} style={styles.code}>
+        <AppText
+          variant={variants.code}
+          weight="bold"
+
+          style={styles.shrinkingText}
+        >
           {code}
         </AppText>
         <View style={styles.status}>
@@ -96,7 +101,7 @@ export const MachineTile = memo(function MachineTile({ isLarge, onOpen, ...tile 
             weight="regular"
             color="textSecondary"
             numberOfLines={1}
-            style={styles.code}
+            style={styles.shrinkingText}
           >
             {workOrderNumber}
           </AppText>
@@ -116,7 +121,7 @@ const createStyles = ({ radii, space }) => ({
     justifyContent: 'space-between',
     columnGap: space.xs,
   },
-  code: { flexShrink: 1 },
+  shrinkingText: { flexShrink: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  progress: { gap: space.xs + 2, paddingTop: space.xs },
+  progress: { gap: space.xs + 2, marginTop: 'auto', paddingTop: space.xs },
 });

@@ -44,6 +44,12 @@ export function ShiftSummaryCard({ board, isWide }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACE.xs },
-  wideCard: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxl, paddingBottom: SPACE.sm },
+  wideCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xxl,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+  },
   column: { flex: 1 },
 });

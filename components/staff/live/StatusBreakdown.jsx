@@ -1,4 +1,4 @@
-import { MACHINE_STATUSES } from '@shiftmark/domain';
+import { MACHINE_STATUSES, splitIntoChunks } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MACHINE_STATUS_STYLES } from '../../../constants/machineStatuses.js';
@@ -6,6 +6,9 @@ import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { TouchSurface } from '../../common/TouchSurface.jsx';
+
+// The filters wrap in pairs, so long labels give two rows of two.
+const STATUS_PAIRS = splitIntoChunks(MACHINE_STATUSES, 2);
 
 function StatusFilterButton({ status, count, isSelected, onPress }) {
   const { t } = useTranslation('floor');
@@ -57,14 +60,18 @@ export function StatusBreakdown({ counts, selectedStatus, onToggle, style }) {
         ))}
       </View>
       <View style={styles.filters}>
-        {MACHINE_STATUSES.map((status) => (
-          <StatusFilterButton
-            key={status}
-            status={status}
-            count={counts[status]}
-            isSelected={status === selectedStatus}
-            onPress={() => onToggle(status)}
-          />
+        {STATUS_PAIRS.map((statuses) => (
+          <View key={statuses[0]} style={styles.filterPair}>
+            {statuses.map((status) => (
+              <StatusFilterButton
+                key={status}
+                status={status}
+                count={counts[status]}
+                isSelected={status === selectedStatus}
+                onPress={() => onToggle(status)}
+              />
+            ))}
+          </View>
         ))}
       </View>
     </View>
@@ -73,7 +80,8 @@ export function StatusBreakdown({ counts, selectedStatus, onToggle, style }) {
 
 const createStyles = ({ colors, radii, space }) => ({
   bar: { flexDirection: 'row', gap: 1, height: 8, overflow: 'hidden', borderRadius: radii.pill },
-  filters: { flexDirection: 'row', columnGap: space.xs, paddingTop: space.xs },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingTop: space.xs },
+  filterPair: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', columnGap: space.xs },
   filter: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs + 2 },
   label: { flexShrink: 1 },
   chip: {

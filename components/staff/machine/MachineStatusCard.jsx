@@ -24,10 +24,12 @@ function StatusLine({ summary: { status, statusSince, downtime } }) {
 
   return (
     <View style={styles.row}>
-      <MachineStatusPill status={status} />
-      <AppText variant="label" style={styles.fill}>
-        {isOffline ? lastSeenText : downtime && getReasonLabel(downtime.reason_id)}
-      </AppText>
+      <View style={styles.status}>
+        <MachineStatusPill status={status} />
+        <AppText variant="label" style={styles.statusText}>
+          {isOffline ? lastSeenText : downtime && getReasonLabel(downtime.reason_id)}
+        </AppText>
+      </View>
       {!isOffline && statusSince !== null && <ElapsedTimer startAt={statusSince} />}
     </View>
   );
@@ -78,7 +80,7 @@ export function MachineStatusCard({ summary }) {
       <OperatorLine summary={summary} />
       {jobCard && <ProgressLine jobCard={jobCard} />}
       {actions.length > 0 && (
-        <View style={[styles.row, styles.spacedItem]}>
+        <View style={[styles.buttons, styles.spacedItem]}>
           {actions.map(({ name, label, open }) => (
             <AppButton
               key={name}
@@ -98,6 +100,16 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: SPACE.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   fill: { flex: 1 },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+  },
+  statusText: { flexShrink: 1 },
   spacedItem: { marginBottom: SPACE.md },
-  button: { flex: 1, paddingHorizontal: SPACE.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  button: { minWidth: '47%', flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm },
 });

@@ -98,7 +98,8 @@ export function PeriodCard({ machine, selection, records, now }) {
           onPress={selection.showNext}
         />
       </View>
-      {isReady ? (
+      {records.query.status === 'loading' && <PlaceholderBlock width="100%" height={130} />}
+      {isReady && (
         <View style={styles.charts}>
           <HourlyOutputChart buckets={output.hourlyOutput} now={now} />
           <ShiftTimeline
@@ -108,8 +109,6 @@ export function PeriodCard({ machine, selection, records, now }) {
           />
           <TimelineLegend segments={output.segments} />
         </View>
-      ) : (
-        <PlaceholderBlock width="100%" height={130} />
       )}
       {isReady && output.machineCount !== null && (
         <PartCountComparison loggedCount={output.loggedCount} machineCount={output.machineCount} />
@@ -127,6 +126,7 @@ const createStyles = ({ colors, space }) => ({
   swatch: { width: 8, height: 8, borderRadius: 2 },
   counts: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.sm,
     paddingTop: space.md,
     borderTopWidth: 1,

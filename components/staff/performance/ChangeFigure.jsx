@@ -7,7 +7,7 @@ import { TonePill } from '../../common/TonePill.jsx';
 
 const DIRECTIONS = {
   [-1]: { name: 'down', icon: 'arrow-down', tone: 'down' },
-  0: { name: 'level', icon: 'remove', tone: 'neutral' },
+  0: { name: 'level', icon: 'reorder-two', tone: 'neutral' },
   1: { name: 'up', icon: 'arrow-up', tone: 'running' },
 };
 

@@ -31,7 +31,13 @@ export function OeeRing({ oee }) {
           />
         )}
       </Svg>
-      <AppText variant="figure" centered numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="figure"
+        allowFontScaling={false}
+        centered
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {percent}
       </AppText>
       <AppText variant="caption" color="textMuted" centered>

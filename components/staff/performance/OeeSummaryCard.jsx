@@ -16,6 +16,14 @@ import { OeeRing } from './OeeRing.jsx';
 
 const FACTOR_FIELDS = ['availability', 'performance', 'quality'];
 
+/** Returns null while `previousTotal` is not loaded. */
+function getComparisonText(t, { total, request }, previousTotal) {
+  if (total.oee === null) return t('change.noOee');
+  if (previousTotal === null) return null;
+  if (previousTotal.oee === null) return t('change.none');
+  return t('change.against', { count: countDatesInRange(request.fromDate, request.toDate) });
+}
+
 function FactorBar({ field, ratio, previousRatio }) {
   const { t } = useTranslation('performance');
   const styles = useThemedStyles(createStyles);
@@ -26,13 +34,7 @@ function FactorBar({ field, ratio, previousRatio }) {
   return (
     <View>
       <View accessible aria-label={`${label} ${percent}`} style={styles.line}>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.fill}
-        >
+        <AppText variant="caption" color="textSecondary" style={styles.factorLabel}>
           {label}
         </AppText>
         <AppText variant="label" tabular>
@@ -52,7 +54,7 @@ export function OeeSummaryCard({ report, previousTotal }) {
   const { formatMinutes, formatNumber, formatPercent } = useFormatters();
   const styles = useThemedStyles(createStyles);
   const [showsFormula, setShowsFormula] = useState(false);
-  const { total, request } = report;
+  const { total } = report;
   const oeePoints = getChangePoints(total.oee, previousTotal?.oee ?? null);
   const statistics = {
     good: formatNumber(total.good),
@@ -78,9 +80,7 @@ export function OeeSummaryCard({ report, previousTotal }) {
       <View style={[styles.line, styles.comparison]}>
         {oeePoints !== null && <ChangeFigure points={oeePoints} isPill />}
         <AppText variant="caption" color="textMuted" style={styles.fill}>
-          {oeePoints === null
-            ? t(total.oee === null ? 'change.noOee' : 'change.none')
-            : t('change.against', { count: countDatesInRange(request.fromDate, request.toDate) })}
+          {getComparisonText(t, report, previousTotal)}
         </AppText>
       </View>
       <View style={styles.statistics}>
@@ -112,14 +112,23 @@ export function OeeSummaryCard({ report, previousTotal }) {
 
 const createStyles = ({ colors, space }) => ({
   card: { paddingBottom: 0 },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  factors: { flex: 1, gap: space.sm },
+  // The factors move under the ring when their labels do not fit beside it.
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
+  factors: { flexGrow: 1, gap: space.sm },
+  factorLabel: { flexGrow: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   barLine: { minHeight: 16 },
   comparison: { minHeight: 24 },
   fill: { flex: 1 },
   statistics: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.md,
     paddingTop: space.md,
     borderTopWidth: 1,

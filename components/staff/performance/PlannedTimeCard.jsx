@@ -63,5 +63,5 @@ const createStyles = ({ radii, space }) => ({
   legendLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   name: { flex: 1 },
-  share: { minWidth: 44, alignItems: 'flex-end' },
+  share: { minWidth: 52, alignItems: 'flex-end' },
 });

@@ -85,8 +85,8 @@ export function ReportFilters({ filters, onChange }) {
 }
 
 const createStyles = ({ colors, tones, radii, space }) => ({
-  row: { flexDirection: 'row', gap: space.sm, marginVertical: -6 },
-  target: { flex: 1, maxWidth: 200, justifyContent: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginVertical: -6 },
+  target: { flexGrow: 1, flexShrink: 1, maxWidth: 200, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -99,5 +99,5 @@ const createStyles = ({ colors, tones, radii, space }) => ({
     borderWidth: 1,
   },
   setChip: { backgroundColor: tones.brand.tint, borderColor: tones.brand.border },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

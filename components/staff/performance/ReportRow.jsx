@@ -8,6 +8,9 @@ import { AppText } from '../../common/AppText.jsx';
 import { ProgressBar } from '../../common/ProgressBar.jsx';
 import { TouchSurface } from '../../common/TouchSurface.jsx';
 
+/** Five columns fit a small phone up to this font scale. */
+export const TABLE_MAX_FONT_SCALE = 1.1;
+
 /** The columns under each row's name. `weight` is a column's share of the width. */
 export const TABLE_COLUMNS = [
   { field: 'availability', tone: 'planned', isRatio: true, weight: 1 },
@@ -52,7 +55,7 @@ export function ReportRow({ row, maxValues, onPress }) {
           <AppIcon name="chevron-forward" size={14} color="textMuted" />
         </View>
       </View>
-      <View style={styles.line}>
+      <View style={styles.cells}>
         {cells.map(({ field, text, ratio, tone, weight }) => (
           <View key={field} style={[styles.cell, { flex: weight }]}>
             <AppText
@@ -61,6 +64,7 @@ export function ReportRow({ row, maxValues, onPress }) {
               tabular
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}
             >
               {text}
             </AppText>
@@ -89,5 +93,6 @@ const createStyles = ({ colors, space }) => ({
     gap: 2,
     minWidth: 72,
   },
+  cells: { flexDirection: 'row', gap: space.xs },
   cell: { gap: 3 },
 });

@@ -11,7 +11,7 @@ import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';
 import { TouchSurface } from '../../common/TouchSurface.jsx';
 import { ExpandableList } from './ExpandableList.jsx';
-import { ReportRow, TABLE_COLUMNS } from './ReportRow.jsx';
+import { ReportRow, TABLE_COLUMNS, TABLE_MAX_FONT_SCALE } from './ReportRow.jsx';
 
 const INITIAL_ROW_COUNT = 6;
 
@@ -32,7 +32,7 @@ function SortHeader({ field, title, spokenName = title, variant, sort, onSort, s
         variant={variant}
         color={isActive ? 'brand' : 'textMuted'}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}
         style={styles.headerTitle}
       >
         {title}
@@ -108,7 +108,7 @@ export function ReportTable({ report }) {
 
 const createStyles = ({ space }) => ({
   card: { gap: 0, paddingVertical: space.xs },
-  headers: { flexDirection: 'row', gap: space.sm },
+  headers: { flexDirection: 'row', gap: space.xs },
   columnHeaders: { marginTop: -space.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   headerTitle: { flexShrink: 1 },

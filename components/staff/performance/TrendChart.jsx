@@ -32,6 +32,7 @@ function DateAxis({ days }) {
           centered
           numberOfLines={1}
           adjustsFontSizeToFit
+          allowFontScaling={false}
           style={showsWeekdays && styles.fill}
         >
           {formatDate(date, showsWeekdays ? 'weekday' : 'short')}
@@ -63,7 +64,7 @@ export function TrendChart({ days, label }) {
     <DirectionalView direction="ltr" accessible role="img" aria-label={label} style={styles.chart}>
       <View style={styles.valueAxis}>
         {[...ticks].reverse().map((tick) => (
-          <AppText key={tick} variant="small" color="textMuted" tabular>
+          <AppText key={tick} variant="small" color="textMuted" tabular allowFontScaling={false}>
             {t('percent', { value: Math.round(tick * 100) })}
           </AppText>
         ))}

@@ -38,6 +38,6 @@ export function PerformanceFigures({ oeeLabel, report, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
   figure: { flexGrow: 1, flexShrink: 1 },
 });

@@ -207,6 +207,9 @@ export const scenes = {
     const page = await openAs(openApp, await createFloorPlant());
     await waitForText(page, 'No activity this shift');
     await capture(page, 'live-no-activity', ONE_SHOT);
+    await clickControl(page, 'Operators', 'tab');
+    await waitForText(page, 'Priya Nair');
+    await clickControl(page, 'Live', 'tab');
     await clickControl(page, /^CNC-04/);
     await waitForText(page, 'No entries this day');
     await capture(page, 'machine-empty', ONE_SHOT);
@@ -217,11 +220,10 @@ export const scenes = {
     await waitForText(page, 'Last updated');
     await capture(page, 'machine-offline', ONE_SHOT);
     await goBack(page);
+    await waitForText(page, 'Last updated');
     await capture(page, 'live-stale', ONE_SHOT);
     await clickControl(page, 'Operators', 'tab');
-    await waitForText(page, 'Priya Nair');
-    await page.clock.setSystemTime(Date.now() + 4 * MINUTE_MS);
-    await page.getByText('Last updated').nth(1).waitFor();
+    await waitForText(page, 'Last updated');
     await capture(page, 'operators-stale', ONE_SHOT);
   },
 

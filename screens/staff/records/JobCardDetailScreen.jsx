@@ -16,7 +16,7 @@ const STATUS_TONES = {
   active: 'running',
   paused: 'idle',
   completed: 'brand',
-  cancelled: 'neutral',
+  cancelled: 'down',
 };
 
 function JobCardSummary({ jobCard }) {
