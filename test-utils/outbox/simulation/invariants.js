@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
+  addDaysToDate,
   buildOperationRecord,
   groupByKey,
   indexById,
@@ -6,6 +8,7 @@ import {
   parseReviewOperation,
   QUANTITY_FIELDS,
   sumEntryQuantities,
+  toLocalDate,
   wasJobCardOpenAt,
 } from '@shiftmark/domain';
 import { fetchRecords } from '../../../functions/lib/firestoreReads.js';
@@ -15,6 +18,7 @@ import {
   selectOpenSession,
 } from '../../../redux/kiosk/index.js';
 import { DAMAGED_ROW_PREFIX } from '../../../services/outbox/outboxStorage.js';
+import { fetchRawReport, fetchRollupReport } from '../../rollupPlant.js';
 
 const KIOSK_COLLECTIONS = ['checkSessions', 'productionEntries', 'downtimeEvents', 'kioskEvents'];
 
@@ -130,4 +134,17 @@ export function findConsistencyViolations({ stations }, server) {
     ...findDuplicates(stops, 'machine_id', 'open stops'),
     ...stations.flatMap(findKioskViolations),
   ].filter(Boolean);
+}
+
+/** The report that managers read from the rollups must equal the one computed from every record. */
+export async function findReportViolations({ plant }) {
+  const now = Date.now();
+  const today = toLocalDate(now, 'UTC');
+  const period = { fromDate: addDaysToDate(today, -2), toDate: today };
+  const request = { plantRef: plant.ref, ...period, groupBy: 'machine', now };
+  const [actual, expected] = [await fetchRollupReport(request), await fetchRawReport(request)];
+  if (isDeepStrictEqual(actual, expected)) return [];
+  return [
+    `the rollups give ${JSON.stringify(actual.rows)}, and the records ${JSON.stringify(expected.rows)}`,
+  ];
 }

@@ -1,15 +1,19 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MAX_QUANTITY, MINUTE_MS, OPEN_CARD_STATUSES } from '@shiftmark/domain';
+import { MAX_QUANTITY, MINUTE_MS, OPEN_CARD_STATUSES, SECOND_MS } from '@shiftmark/domain';
 import { createSeededRandom } from '../../../dev/seed/seededRandom.js';
+import * as rollupTriggers from '../../../functions/performance/index.js';
+import * as recordTriggers from '../../../functions/records/index.js';
 import { createStaffAccount } from '../../testAccounts.js';
 import { createWorkingPlant } from '../../testPlant.js';
+import { createTriggerQueue } from '../../triggerQueue.js';
 import { waitUntil } from '../../waitUntil.js';
 import { FAULTS } from './faults.js';
 import {
   fetchServerState,
   findConsistencyViolations,
   findDeliveryViolations,
+  findReportViolations,
   isOperationStored,
 } from './invariants.js';
 import { chooseOperatorAction } from './operatorSteps.js';
@@ -21,7 +25,9 @@ const OPEN_CARD_COUNT = 6;
 const STEP_INTERVAL_MS = 30;
 const STEPS_PER_ROUND = 50;
 const MAX_STEPS_PER_OPERATION = 10;
-const SETTLE_OPTIONS = { timeoutMs: 10 * MINUTE_MS, intervalMs: 500 };
+const POLL_INTERVAL_MS = 500;
+const SETTLE_OPTIONS = { timeoutMs: 10 * MINUTE_MS, intervalMs: POLL_INTERVAL_MS };
+const EMULATOR_TRIGGER_TIMEOUT_MS = 20 * SECOND_MS;
 const GRPC_UNKNOWN_CODE = 2;
 
 /** The emulator applies a commit and answers UNKNOWN when a listener's connection is cut meanwhile. */
@@ -42,10 +48,19 @@ async function replaceClosedCards(plant) {
   await createMany(missingCount, () => plant.addRecord('jobCards', fields));
 }
 
-/** The Functions emulator runs one trigger at a time, so the run waits for it between rounds. */
-function waitForTriggers(plant) {
+/**
+ * Waits for the Functions emulator, which runs one trigger at a time, and then delivers each trigger
+ * a second time, newest first. Firebase promises at least one delivery, in any order. The emulator
+ * alone does not: it drops the triggers of a commit during which a listener's connection is cut.
+ */
+async function deliverTriggers({ plant, triggers }) {
   const events = plant.ref.collection('kioskEvents').where('applied_at', '==', null);
-  return waitUntil(async () => assert.equal(await countRecords(events), 0), SETTLE_OPTIONS);
+  const deadline = Date.now() + EMULATOR_TRIGGER_TIMEOUT_MS;
+  while ((await countRecords(events)) > 0 && Date.now() < deadline) await sleep(POLL_INTERVAL_MS);
+  await triggers.deliverAll({
+    reorder: (calls) => calls.reverse(),
+    runCall: (call) => waitUntil(call.run),
+  });
 }
 
 async function createSimulation({ seed, hasIdempotencyCheck }) {
@@ -60,6 +75,7 @@ async function createSimulation({ seed, hasIdempotencyCheck }) {
     operators,
     ledger,
     hasIdempotencyCheck,
+    triggers: createTriggerQueue(plant, { ...recordTriggers, ...rollupTriggers }),
     random: createSeededRandom(seed),
     supervisor: await createStaffAccount(plant, 'supervisor'),
     admin: await createStaffAccount(plant, 'admin'),
@@ -104,7 +120,7 @@ async function runSteps(simulation, { operationCount, faultCount, faultNames, on
     }
     if (simulation.stepIndex % STEPS_PER_ROUND === 0) {
       await replaceClosedCards(plant).catch(ignoreListenerRace);
-      await waitForTriggers(plant);
+      await deliverTriggers(simulation);
       onProgress({ operationCount: ledger.confirmed.size, faultCount: injectedFaults.length });
     }
     await sleep(STEP_INTERVAL_MS);
@@ -127,7 +143,11 @@ async function waitForConsistency(simulation) {
   let violations;
   await waitUntil(
     async () => {
-      violations = findConsistencyViolations(simulation, await fetchServerState(simulation));
+      await deliverTriggers(simulation);
+      violations = [
+        ...findConsistencyViolations(simulation, await fetchServerState(simulation)),
+        ...(await findReportViolations(simulation)),
+      ];
       assert.equal(violations.length, 0);
     },
     { ...SETTLE_OPTIONS, timeoutMs: 3 * MINUTE_MS },
