@@ -86,6 +86,12 @@ export async function typeQuantity(app, label, quantity) {
   await typeDigits(app, quantity);
 }
 
+export async function typeRemark(app, text) {
+  await tapControl(app, 'Add a remark');
+  await app.type('What should the supervisor know?', text);
+  await tapControl(app, 'Done');
+}
+
 export async function logGoodParts(app, quantity) {
   await typeQuantity(app, 'Good', quantity);
   await tapControl(app, 'Submit');

@@ -27,8 +27,6 @@ export function useDowntimeSheetState() {
   const openDowntime = useSelector(selectOpenDowntime);
   const [isOpen, setIsOpen] = useState(openDowntime !== null);
   const [endedDowntime, setEndedDowntime] = useState(null);
-  const [remarksByDowntimeId, setRemarksByDowntimeId] = useState({});
-  const remarks = remarksByDowntimeId[openDowntime?.id] ?? '';
 
   async function completeAction(action, toastTitle) {
     const { outcome } = await runAction(action);
@@ -52,8 +50,6 @@ export function useDowntimeSheetState() {
     },
     closeSheet: () => setIsOpen(false),
     chooseReason,
-    remarks,
-    setRemarks: (text) => setRemarksByDowntimeId({ [openDowntime.id]: text }),
-    endOpenDowntime: () => completeAction(endDowntime({ remarks }), t('downtime.ended')),
+    endOpenDowntime: () => completeAction(endDowntime(), t('downtime.ended')),
   };
 }

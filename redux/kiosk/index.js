@@ -1,4 +1,4 @@
-export { chooseDowntimeReason, endDowntime, explainDowntime } from './actions/downtimeActions.js';
+export { chooseDowntimeReason, endDowntime, explainDowntime, updateDowntimeRemarks } from './actions/downtimeActions.js';
 export {
   repeatLastEntry,
   submitEntryDraft,

@@ -5,6 +5,7 @@ import {
   renderCheckedInKiosk,
   startDowntime,
   tapControl,
+  typeRemark,
 } from '../../../test-utils/kioskDriver.js';
 import { postTestSignals } from '../../../test-utils/testSignals.js';
 
@@ -40,9 +41,7 @@ test('tapping another tile changes the reason of the running stop', async () => 
 
 test('a remark is saved when the stop ends', async () => {
   const { plant, app } = await renderRunningStop();
-  await tapControl(app, 'Add a remark');
-  await app.type('What should the supervisor know?', 'Insert chipped');
-  await tapControl(app, 'Done');
+  await typeRemark(app, 'Insert chipped');
 
   await tapControl(app, 'End downtime');
 

@@ -14,6 +14,7 @@ import {
   startDowntime,
   tapControl,
   typeQuantity,
+  typeRemark,
 } from '../../../test-utils/kioskDriver.js';
 import { renderKioskApp } from '../../../test-utils/renderApp.jsx';
 
@@ -68,6 +69,17 @@ test('the same face resumes the entry form with its draft', async () => {
   await presentFace(app);
 
   expect(await app.findByLabelText('Good 42')).toBeOnTheScreen();
+});
+
+test("the same face resumes a running stop with its remark", async () => {
+  const app = await renderEntryForm(await createEnrolledPlant());
+  await startDowntime(app);
+  await typeRemark(app, 'Insert chipped');
+  await passInactivityTimeout(app);
+
+  await presentFace(app);
+
+  expect(await app.findByLabelText('Edit remark: Insert chipped')).toBeOnTheScreen();
 });
 
 test('the same face resumes the screen that was open', async () => {

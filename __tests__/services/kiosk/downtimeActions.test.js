@@ -5,9 +5,11 @@ import {
   endDowntime,
   explainDowntime,
   selectDowntimeEvents,
+  selectDowntimeRemarks,
   selectMachineStatus,
   selectOpenDowntime,
   selectUnexplainedDowntime,
+  updateDowntimeRemarks,
 } from '../../../redux/kiosk/index.js';
 import { checkIn } from '../../../test-utils/outbox/kioskSteps.js';
 import { createOfflineKiosk, START_TIME } from '../../../test-utils/outbox/kioskStore.js';
@@ -81,4 +83,28 @@ test('a signal stop under 60 seconds asks for no reason', () => {
   const endAt = SIGNAL_STOP.start_at + 59 * SECOND_MS;
   kiosk.receive({ endedDowntime: [{ ...SIGNAL_STOP, end_at: endAt }] });
   expect(kiosk.select(selectUnexplainedDowntime, START_TIME)).toBeNull();
+});
+
+describe("a running stop's remark", () => {
+  beforeEach(async () => {
+    await kiosk.dispatch(chooseDowntimeReason('toolChange'));
+    kiosk.dispatch(updateDowntimeRemarks('Insert chipped'));
+  });
+
+  test('survives a restart', async () => {
+    await kiosk.flush();
+    await kiosk.restart();
+    expect(kiosk.select(selectDowntimeRemarks)).toBe('Insert chipped');
+  });
+
+  test('is saved when a check-out ends the stop', async () => {
+    await kiosk.dispatch(checkOutOperator({ isMachineStillDown: false }));
+    expect(kiosk.select(selectDowntimeEvents)).toMatchObject([{ remarks: 'Insert chipped' }]);
+  });
+
+  test('does not pass to the next stop', async () => {
+    await kiosk.dispatch(endDowntime());
+    await kiosk.dispatch(chooseDowntimeReason('maintenance'));
+    expect(kiosk.select(selectDowntimeRemarks)).toBe('');
+  });
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { useDowntimeSheet } from '../../../hooks/kiosk/useDowntimeSheet.js';
 import { useOpenDowntime } from '../../../hooks/kiosk/useOpenDowntime.js';
+import { selectDowntimeRemarks, updateDowntimeRemarks } from '../../../redux/kiosk/index.js';
 import { AppButton } from '../../common/AppButton.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';
@@ -53,14 +55,16 @@ function TimerCard({ downtime }) {
 export function DowntimePanel({ downtime, style }) {
   const { t } = useTranslation('kiosk');
   const styles = useThemedStyles(createStyles);
-  const { endedDowntime, remarks, setRemarks, endOpenDowntime } = useDowntimeSheet();
+  const dispatch = useDispatch();
+  const { endedDowntime, endOpenDowntime } = useDowntimeSheet();
+  const remarks = useSelector(selectDowntimeRemarks);
 
   return (
     <View style={[styles.panel, style]}>
       <TimerCard downtime={downtime} />
       {!endedDowntime && (
         <>
-          <RemarksField value={remarks} onChange={setRemarks} disabled={!downtime} />
+          <RemarksField value={remarks} onChange={(text) => dispatch(updateDowntimeRemarks(text))} disabled={!downtime} />
           <AppButton
             large
             icon="play-outline"

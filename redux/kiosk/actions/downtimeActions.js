@@ -6,7 +6,8 @@ import {
 } from '@shiftmark/domain';
 import { selectReasonsById } from '../selectors/cacheSelectors.js';
 import { selectActiveJobCard } from '../selectors/jobCardSelectors.js';
-import { selectDowntimeEvents, selectOpenDowntime } from '../selectors/projectionSelectors.js';
+import { selectDowntimeEvents, selectDowntimeRemarks, selectOpenDowntime } from '../selectors/projectionSelectors.js';
+import { downtimeDraftSet } from '../slices/kioskDeviceSlice.js';
 import { createKioskAction, createRefusedResult, UNCHANGED } from './createKioskAction.js';
 
 /** Gives `downtime` the reason, or starts a stop with it when `downtime` is null. */
@@ -34,9 +35,15 @@ export const explainDowntime = createKioskAction(({ downtimeId, reasonId }, cont
   return downtime ? planReason(context, { downtime, reasonId }) : UNCHANGED;
 });
 
-export const endDowntime = createKioskAction(({ remarks = '' } = {}, { state, session, build }) => {
+export const updateDowntimeRemarks = (remarks) => (dispatch, getState) => {
+  const downtime = selectOpenDowntime(getState());
+  if (downtime) dispatch(downtimeDraftSet({ downtimeId: downtime.id, remarks }));
+};
+
+export const endDowntime = createKioskAction((_, { state, session, build }) => {
   const downtime = selectOpenDowntime(state);
   if (!downtime) return UNCHANGED;
+  const remarks = selectDowntimeRemarks(state);
   if (remarks.trim().length > MAX_REMARKS_LENGTH) return createRefusedResult('invalidEntry');
   return { operations: [build(buildDowntimeEndOperation, { session, downtime, remarks })] };
 });

@@ -6,7 +6,7 @@ import {
   buildSupervisorCallOperation,
 } from '@shiftmark/domain';
 import { selectOperatorsById } from '../selectors/cacheSelectors.js';
-import { selectOpenDowntime } from '../selectors/projectionSelectors.js';
+import { selectDowntimeRemarks, selectOpenDowntime } from '../selectors/projectionSelectors.js';
 import {
   selectCheckInPlan,
   selectIsSessionTimedOut,
@@ -21,7 +21,8 @@ function planCheckOut({ state, session, shift, build }, { closeReason, isMachine
   const downtime = selectOpenDowntime(state);
   if (!downtime) return [checkOut];
 
-  const end = build(buildDowntimeEndOperation, { session, downtime });
+  const remarks = selectDowntimeRemarks(state);
+  const end = build(buildDowntimeEndOperation, { session, downtime, remarks });
   if (!isMachineStillDown) return [end, checkOut];
   if (downtime.source !== 'operator' || downtime.session_id !== session.id) return [checkOut];
 

@@ -45,3 +45,9 @@ export const selectOpenDowntime = createSelector(selectDowntimeEvents, (events) 
   const openEvents = events.filter((event) => event.end_at === null);
   return openEvents.findLast((event) => event.source === 'operator') ?? openEvents[0] ?? null;
 });
+
+/** The remark typed for the open stop, which is saved when the stop ends. */
+export function selectDowntimeRemarks(state) {
+  const draft = state.kioskDevice.downtimeDraft;
+  return draft && draft.downtimeId === selectOpenDowntime(state)?.id ? draft.remarks : '';
+}

@@ -12,6 +12,7 @@ const kioskDeviceSlice = createSlice({
     lastSequence: 0,
     revokedKioskUid: null,
     partBaseline: null,
+    downtimeDraft: null,
   },
   reducers: {
     clockAdvanced(state, { payload: clock }) {
@@ -27,6 +28,9 @@ const kioskDeviceSlice = createSlice({
     partBaselineSet(state, { payload: partBaseline }) {
       state.partBaseline = partBaseline;
     },
+    downtimeDraftSet(state, { payload: { downtimeId, remarks } }) {
+      state.downtimeDraft = { downtimeId, remarks };
+    },
   },
   extraReducers(builder) {
     builder.addCase(itemsEnqueued, (state, { payload: items }) => {
@@ -35,6 +39,6 @@ const kioskDeviceSlice = createSlice({
   },
 });
 
-export const { clockAdvanced, clockCalibrated, kioskRevoked, partBaselineSet } =
+export const { clockAdvanced, clockCalibrated, downtimeDraftSet, kioskRevoked, partBaselineSet } =
   kioskDeviceSlice.actions;
 export const kioskDeviceReducer = kioskDeviceSlice.reducer;
