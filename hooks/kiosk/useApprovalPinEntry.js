@@ -11,6 +11,8 @@ export function useApprovalPinEntry({ onApprove }) {
   const [pin, setPin] = useState('');
   const [failure, setFailure] = useState(null);
   const approverUid = approvers.length === 1 ? approvers[0].uid : selectedUid;
+  // The lockout replaces the last failure, which must not return when the lockout ends.
+  if (lockedUntil !== null && failure !== null) setFailure(null);
 
   // The check takes a moment, and a dialog cancelled meanwhile must approve nothing.
   const isMountedRef = useRef(false);

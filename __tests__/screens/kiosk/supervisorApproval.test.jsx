@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@shiftmark/domain';
 import { within } from '@testing-library/react-native';
 import {
   addApprover,
@@ -13,6 +14,8 @@ import {
   typeQuantity,
 } from '../../../test-utils/kioskDriver.js';
 import { renderKioskApp } from '../../../test-utils/renderApp.jsx';
+
+const WRONG_PIN = '111111';
 
 async function renderPlannedHundred() {
   const plant = await createEnrolledPlant({ jobCardFields: { qty_planned: 100 } });
@@ -43,18 +46,46 @@ test('an override works offline and records its approver', async () => {
   ]);
 });
 
-test('five wrong PINs lock the pad', async () => {
-  const plant = await createEnrolledPlant();
-  await addApprover(plant);
-  const app = await renderKioskApp(plant);
-  await requestOverride(app);
+describe('the PIN pad', () => {
+  let app;
 
-  await typeDigits(app, '111111');
-  await app.findByText('Wrong PIN. 4 tries left.');
-  await typeDigits(app, '111111'.repeat(4));
+  beforeEach(async () => {
+    const plant = await createEnrolledPlant();
+    await addApprover(plant);
+    app = await renderKioskApp(plant);
+    await requestOverride(app);
+  });
 
-  await app.findByText('Too many tries. Try again in 5 min.');
-  expect(app.getByLabelText('1')).toBeDisabled();
+  test('says how many tries are left after a wrong PIN', async () => {
+    await typeDigits(app, WRONG_PIN);
+
+    expect(await app.findByText('Wrong PIN. 4 tries left.')).toBeOnTheScreen();
+  });
+
+  test('locks after five wrong PINs', async () => {
+    await typeDigits(app, WRONG_PIN.repeat(5));
+
+    await app.findByText('Too many tries. Try again in 5 min.');
+    expect(app.getByLabelText('1')).toBeDisabled();
+  });
+
+  test('asks for the PIN again when the lockout ends', async () => {
+    await typeDigits(app, WRONG_PIN.repeat(5));
+    await app.findByText(/^Too many tries/);
+
+    app.services.clock.advance(5 * MINUTE_MS);
+
+    expect(await app.findByText('Type your approval PIN')).toBeOnTheScreen();
+  });
+
+  test('approves nobody when the try cannot be stored', async () => {
+    await app.findByText('Type your approval PIN');
+    jest.spyOn(app.services.secureStorage, 'setItem').mockRejectedValue(new Error('Keystore error'));
+
+    await typeDigits(app, APPROVAL_PIN);
+
+    expect(await app.findByText('The PIN couldn’t be checked. Try again.')).toBeOnTheScreen();
+  });
 });
 
 test('with 100 planned, 80 and 30 are accepted and 1 more needs approval', async () => {
