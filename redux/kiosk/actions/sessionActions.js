@@ -5,7 +5,7 @@ import {
   buildDowntimeStartOperation,
   buildSupervisorCallOperation,
 } from '@shiftmark/domain';
-import { selectOperatorsById } from '../selectors/cacheSelectors.js';
+import { selectActiveOperators } from '../selectors/cacheSelectors.js';
 import { selectDowntimeRemarks, selectOpenDowntime } from '../selectors/projectionSelectors.js';
 import {
   selectCheckInPlan,
@@ -51,8 +51,8 @@ function planPreviousSessionEnd(context) {
 export const checkInOperator = createKioskAction(
   ({ operatorId, matchScore = null, approver = null, isHandoverConfirmed = false }, context) => {
     const { state, now, shift, build } = context;
-    const operator = selectOperatorsById(state)[operatorId];
-    if (!operator?.active || operator.archived) return createRefusedResult('inactiveOperator');
+    const isActiveOperator = selectActiveOperators(state).some(({ id }) => id === operatorId);
+    if (!isActiveOperator) return createRefusedResult('inactiveOperator');
 
     const { isResume, previousOperatorId } = selectCheckInPlan(state, operatorId, now);
     if (isResume) return UNCHANGED;

@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { expandShiftVersions, indexById, resolveShiftOccurrence } from '@shiftmark/domain';
+import { sortByText } from '../../../utils/textSorting.js';
 import { getCacheScope } from '../slices/kioskCacheSlice.js';
 
 const NO_SOURCES = {};
@@ -50,12 +51,14 @@ export const selectMachinesById = createSelector(
   (machines, ownMachine) => indexById([...machines, ...ownMachine]),
 );
 
+export const selectActiveOperators = createSelector(selectOperators, (operators) =>
+  sortByText(operators.filter((operator) => operator.active && !operator.archived), 'full_name'),
+);
+
 export const selectActiveReasons = createSelector(
   [selectReasons, (state, kind) => kind],
   (reasons, kind) =>
-    reasons
-      .filter((reason) => reason.kind === kind && reason.active)
-      .sort((first, second) => first.label.localeCompare(second.label)),
+    sortByText(reasons.filter((reason) => reason.kind === kind && reason.active), 'label'),
 );
 
 export const selectRunIntervals = createSelector(
