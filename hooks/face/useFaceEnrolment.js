@@ -40,7 +40,7 @@ function useFaceDataDeletion(operatorId) {
 /** The enrolment screen's state. `step` is 'overview', 'consent', 'capture' or 'result'. */
 export function useFaceEnrolment(operatorId) {
   const { haptics } = useServices();
-  const plantData = usePlantData();
+  const { operatorsById } = usePlantData();
   const { role } = useStaffUser();
   const [chosenStep, setStep] = useState('overview');
   const [hasConsent, setHasConsent] = useState(false);
@@ -52,7 +52,7 @@ export function useFaceEnrolment(operatorId) {
     onError: () => haptics.error(),
   });
 
-  const operator = plantData.operatorsById[operatorId];
+  const operator = operatorsById[operatorId];
   const isEnrolled = Boolean(operator?.enrolled_at);
 
   function saveCaptures(embeddings) {
@@ -71,7 +71,6 @@ export function useFaceEnrolment(operatorId) {
   }
 
   return {
-    query: plantData,
     operator: operator && !operator.archived ? operator : null,
     canEnrol: SUPERVISING_ROLES.includes(role),
     step: chosenStep === 'overview' && !isEnrolled ? 'consent' : chosenStep,

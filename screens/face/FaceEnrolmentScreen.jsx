@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState.jsx';
-import { QueryStateView } from '../../components/common/QueryStateView.jsx';
 import { ScreenLayout } from '../../components/common/ScreenLayout.jsx';
 import { useFaceEnrolment } from '../../hooks/face/useFaceEnrolment.js';
 import { EnrolmentCapture } from './EnrolmentCapture.jsx';
@@ -27,14 +26,12 @@ export function FaceEnrolmentScreen({ route }) {
   const cause = enrolment.canEnrol ? 'operatorMissing' : 'notAllowed';
   return (
     <ScreenLayout title={t('face:enrolment.title')}>
-      <QueryStateView query={enrolment.query}>
         <EmptyState
           icon={enrolment.canEnrol ? 'person-remove-outline' : 'lock-closed-outline'}
           tone="neutral"
           title={t(`face:enrolment.${cause}.title`)}
           message={t(`face:enrolment.${cause}.message`)}
         />
-      </QueryStateView>
     </ScreenLayout>
   );
 }
