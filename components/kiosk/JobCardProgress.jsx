@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
-import { useRecordTexts } from '../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../hooks/kiosk/useKioskTexts.js';
 import { AppText } from '../common/AppText.jsx';
 import { ProgressBar } from '../common/ProgressBar.jsx';
 
@@ -10,7 +10,7 @@ import { ProgressBar } from '../common/ProgressBar.jsx';
 export function JobCardCount({ jobCard }) {
   const { t } = useTranslation('kiosk');
   const { formatNumber } = useFormatters();
-  const { describeProgress } = useRecordTexts();
+  const { describeProgress } = useKioskTexts();
   return (
     <View accessible aria-label={describeProgress(jobCard)} style={styles.count}>
       <AppText variant="title">{formatNumber(jobCard.qty_good)}</AppText>

@@ -16,7 +16,7 @@ import { useKioskAction } from './useKioskAction.js';
 import { useMachineState } from './useMachineState.js';
 import { useOpenDowntime } from './useOpenDowntime.js';
 
-/** The session's summary. With an open downtime, `confirm` first asks whether it continues. */
+/** The session's summary. With an open downtime, `confirmCheckOut` first asks whether it continues. */
 export function useCheckOut() {
   const { t } = useTranslation('kiosk');
   const navigation = useNavigation();
@@ -49,7 +49,7 @@ export function useCheckOut() {
     reasonLabel,
     isAskingAboutDowntime,
     cancelQuestion: () => setIsAskingAboutDowntime(false),
-    confirm: () =>
+    confirmCheckOut: () =>
       downtime ? setIsAskingAboutDowntime(true) : checkOut({ isMachineStillDown: false }),
     answerDowntimeQuestion: checkOut,
     keepWorking,

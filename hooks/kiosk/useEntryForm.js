@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import {
   selectEntryDraft,
-  selectUncountedParts,
+  selectUnloggedPartCount,
   toDraftEntryValues,
   updateEntryDraft,
 } from '../../redux/kiosk/index.js';
@@ -31,7 +31,7 @@ export function useEntryForm() {
   const store = useStore();
   const { showError } = useToast();
   const draft = useSelector(selectEntryDraft);
-  const machineCount = useSelector(selectUncountedParts);
+  const machineCount = useSelector(selectUnloggedPartCount);
   const [selectedField, selectField] = useState('good');
   const problem = useMemo(() => findEntryProblem(toDraftEntryValues(draft)), [draft]);
 

@@ -14,7 +14,7 @@ import {
 import { useServices } from '../common/useServices.js';
 import { useToast } from '../common/useToast.js';
 import { useKioskAction } from './useKioskAction.js';
-import { useRecordTexts } from './useRecordTexts.js';
+import { useKioskTexts } from './useKioskTexts.js';
 
 /** Returns the time since the open session's last entry, or since its check-in. */
 function selectUnloggedMs(state, deviceNow) {
@@ -35,7 +35,7 @@ export function useEntrySubmission({ jobCard, onSaved }) {
   const { clock } = useServices();
   const runAction = useKioskAction();
   const { showSuccess } = useToast();
-  const { describeQuantities, describeJobCard, describeProgress } = useRecordTexts();
+  const { describeQuantities, describeJobCard, describeProgress } = useKioskTexts();
   const [question, setQuestion] = useState(null);
 
   async function saveEntry({ createAction, good, approver = null }) {

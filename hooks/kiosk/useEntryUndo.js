@@ -5,14 +5,14 @@ import { selectUndoableEntry, undoLastEntry } from '../../redux/kiosk/index.js';
 import { useToast } from '../common/useToast.js';
 import { useKioskAction } from './useKioskAction.js';
 import { useKioskTime } from './useKioskTime.js';
-import { useRecordTexts } from './useRecordTexts.js';
+import { useKioskTexts } from './useKioskTexts.js';
 
 /** Returns `{ remainingSec, undoEntry }` while the last entry can be undone, else null. */
 export function useEntryUndo() {
   const { t } = useTranslation('kiosk');
   const runAction = useKioskAction();
   const { showSuccess } = useToast();
-  const { describeQuantities } = useRecordTexts();
+  const { describeQuantities } = useKioskTexts();
   const now = useKioskTime(SECOND_MS);
   const entry = useSelector((state) => selectUndoableEntry(state, now));
   if (!entry) return null;

@@ -8,7 +8,7 @@ import { useKioskCredentials } from '../face/useKioskCredentials.js';
 import { useSessionStart } from './useSessionStart.js';
 
 export const MAX_ATTEMPTS = 3;
-export const MATCH_DISPLAY_MS = 2 * SECOND_MS;
+const MATCH_DISPLAY_MS = 2 * SECOND_MS;
 
 function getStep({ credentials, capture, match, isRejected, failureCount }) {
   if (match) return 'matched';
@@ -42,9 +42,12 @@ export function useFaceCheckIn({ onAbort }) {
 
   function identifyFace(embedding) {
     const identity = credentials.identifyOperator(embedding, { operatorsById, matchThreshold });
-    if (!identity) return rejectAttempt();
-    haptics.success();
-    return setMatch(identity);
+    if (identity) {
+      haptics.success();
+      setMatch(identity);
+    } else {
+      rejectAttempt();
+    }
   }
 
   const hasTemplates = credentials.status === 'ready' && credentials.enrolledCount > 0;
@@ -70,6 +73,6 @@ export function useFaceCheckIn({ onAbort }) {
     failureCount,
     sessionStart,
     rejectAttempt,
-    retry: () => setIsRejected(false),
+    retryCapture: () => setIsRejected(false),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 const HOLD_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 90;

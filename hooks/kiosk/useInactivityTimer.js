@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@shiftmark/domain';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '../common/useServices.js';
 
-export const INACTIVITY_TIMEOUT_MS = 5 * MINUTE_MS;
+const INACTIVITY_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /**
  * Returns `recordActivity`, and calls `onTimeout` once when INACTIVITY_TIMEOUT_MS passes after the

@@ -7,7 +7,7 @@ import {
   selectSessionOperator,
 } from '../../redux/kiosk/index.js';
 import { useKioskLock } from './useKioskLock.js';
-import { useRecordTexts } from './useRecordTexts.js';
+import { useKioskTexts } from './useKioskTexts.js';
 
 const CLOSED_STATUSES = ['completed', 'cancelled'];
 
@@ -25,7 +25,7 @@ function selectNewAssignee(state, { jobCard, params }) {
 /** Returns the props of a `WorkNotice` when the card on screen was closed or reassigned, else null. */
 export function useJobCardNotice({ jobCard, isActive, params, leaveJobCard }) {
   const { t } = useTranslation('kiosk');
-  const { describeJobCard } = useRecordTexts();
+  const { describeJobCard } = useKioskTexts();
   const { dismissedNoticeIds, dismissNotice } = useKioskLock();
   const assignee = useSelector((state) => jobCard && selectNewAssignee(state, { jobCard, params }));
   const name = jobCard ? describeJobCard(jobCard) : t('notices.thisCard');

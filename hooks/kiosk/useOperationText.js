@@ -3,13 +3,13 @@ import { useSelector } from 'react-redux';
 import { selectJobCard, selectOperatorsById, selectReasonsById } from '../../redux/kiosk/index.js';
 import { joinTextParts } from '../../utils/textParts.js';
 import { useFormatters } from '../common/useFormatters.js';
-import { useRecordTexts } from './useRecordTexts.js';
+import { useKioskTexts } from './useKioskTexts.js';
 
 /** Returns the `title` and `details` of an outbox operation, which is null for a damaged row. */
 export function useOperationText(operation) {
   const { t } = useTranslation('kiosk');
   const { formatDateTime } = useFormatters();
-  const { describeQuantities, describeJobCard } = useRecordTexts();
+  const { describeQuantities, describeJobCard } = useKioskTexts();
   const payload = operation?.payload ?? {};
   const operator = useSelector(selectOperatorsById)[payload.operator_id];
   const reason = useSelector(selectReasonsById)[payload.reason_id];

@@ -15,7 +15,7 @@ import { useEntryForm } from './useEntryForm.js';
 import { useEntrySubmission } from './useEntrySubmission.js';
 import { useJobCardNotice } from './useJobCardNotice.js';
 import { useKioskAction } from './useKioskAction.js';
-import { useRecordTexts } from './useRecordTexts.js';
+import { useKioskTexts } from './useKioskTexts.js';
 import { useSessionNotice } from './useSessionNotice.js';
 
 /** Everything that the Production Entry screen shows. `jobCard` is null once it left the cache. */
@@ -26,7 +26,7 @@ export function useProductionEntry() {
   const runAction = useKioskAction();
   const getMessageText = useMessageText();
   const { showSuccess } = useToast();
-  const { describeJobCard, describeProgress } = useRecordTexts();
+  const { describeJobCard, describeProgress } = useKioskTexts();
   const jobCard = useSelector((state) => selectJobCard(state, params.jobCardId)) ?? null;
   const isActive = useSelector((state) => selectActiveJobCard(state)?.id === params.jobCardId);
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);

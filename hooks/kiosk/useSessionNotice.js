@@ -5,13 +5,13 @@ import { useFormatters } from '../common/useFormatters.js';
 import { useDowntimeSheet } from './useDowntimeSheet.js';
 import { useKioskLock } from './useKioskLock.js';
 import { useMachineState } from './useMachineState.js';
-import { useRecordTexts } from './useRecordTexts.js';
+import { useKioskTexts } from './useKioskTexts.js';
 
 /** Returns the props of a `WorkNotice` for an unexplained stop or a shift change, else null. */
 export function useSessionNotice() {
   const { t } = useTranslation('kiosk');
   const { formatTime, formatDuration } = useFormatters();
-  const { describeShift } = useRecordTexts();
+  const { describeShift } = useKioskTexts();
   const { dismissedNoticeIds, dismissNotice } = useKioskLock();
   const { openSheet } = useDowntimeSheet();
   const { now, shift } = useMachineState();

@@ -10,12 +10,12 @@ import { SessionSummaryCard } from '../../components/kiosk/SessionSummaryCard.js
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useThemedStyles } from '../../hooks/common/useTheme.js';
 import { useCheckOut } from '../../hooks/kiosk/useCheckOut.js';
-import { useRecordTexts } from '../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../hooks/kiosk/useKioskTexts.js';
 
 export function CheckOutScreen() {
   const { t } = useTranslation('kiosk');
   const { formatTime } = useFormatters();
-  const { describeJobCard } = useRecordTexts();
+  const { describeJobCard } = useKioskTexts();
   const styles = useThemedStyles(createStyles);
   const { now, machine, session, summary, firstName, jobCard, ...checkOut } = useCheckOut();
 
@@ -35,7 +35,7 @@ export function CheckOutScreen() {
   return (
     <WorkFrame>
       <View style={styles.column}>
-        <ScrollView style={styles.scroller} contentContainerStyle={styles.summary}>
+        <ScrollView style={styles.scrollView} contentContainerStyle={styles.summary}>
           <View>
             <AppText role="heading" variant="display">
               {t('checkOut.title', { name: firstName })}
@@ -70,7 +70,7 @@ export function CheckOutScreen() {
           <AppButton
             large
             label={t('checkOut.confirm')}
-            onPress={checkOut.confirm}
+            onPress={checkOut.confirmCheckOut}
             style={styles.confirm}
           />
         </View>
@@ -97,7 +97,7 @@ const createStyles = ({ sizes, space }) => ({
     width: '100%',
     maxWidth: 920,
   },
-  scroller: { flexGrow: 0 },
+  scrollView: { flexGrow: 0 },
   summary: { gap: sizes.gap },
   actions: { flexDirection: 'row', gap: space.md },
   keepWorking: { flex: 2 },

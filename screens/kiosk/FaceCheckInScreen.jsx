@@ -8,7 +8,7 @@ import { SessionConflictDialog } from '../../components/kiosk/checkIn/SessionCon
 import { useThemedStyles } from '../../hooks/common/useTheme.js';
 import { useFaceCheckIn } from '../../hooks/kiosk/useFaceCheckIn.js';
 import { useIsPortrait } from '../../hooks/kiosk/useIsPortrait.js';
-import { useRecordTexts } from '../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../hooks/kiosk/useKioskTexts.js';
 import { KIOSK_ROUTES } from '../../navigation/routes/kioskRoutes.js';
 import { selectMachine } from '../../redux/kiosk/index.js';
 
@@ -17,7 +17,7 @@ const VIEWFINDER_TONES = { matched: 'running', notRecognised: 'idle', attemptsEx
 export function FaceCheckInScreen({ navigation }) {
   const isPortrait = useIsPortrait();
   const styles = useThemedStyles(createStyles);
-  const { describeMachine } = useRecordTexts();
+  const { describeMachine } = useKioskTexts();
   const machine = useSelector(selectMachine);
   const returnToIdle = () => navigation.popTo(KIOSK_ROUTES.idle);
   const checkIn = useFaceCheckIn({ onAbort: returnToIdle });

@@ -13,11 +13,11 @@ import { forgetKioskPairing } from '../../redux/slices/identitySlice.js';
 // The first action is the main one.
 const CONDITIONS = {
   revoked: { icon: 'unlink-outline', tone: 'down', actionNames: ['pairAgain'] },
-  storageFull: { icon: 'server-outline', tone: 'down', actionNames: ['tryNow', 'finishUp'] },
+  storageFull: { icon: 'server-outline', tone: 'down', actionNames: ['tryNow', 'continueToCheckOut'] },
   storageUnreadable: { icon: 'warning-outline', tone: 'down', actionNames: ['tryNow'] },
   neverSynced: { icon: 'cloud-offline-outline', tone: 'idle', actionNames: ['tryNow'] },
   downloading: { icon: 'cloud-download-outline', tone: 'brand', actionNames: [] },
-  wrongClock: { icon: 'time-outline', tone: 'idle', actionNames: ['carryOn'] },
+  wrongClock: { icon: 'time-outline', tone: 'idle', actionNames: ['keepWorking'] },
 };
 
 /** Explains a `condition` of `useBlockingCondition`, and what becomes of the unsent items. */
@@ -31,8 +31,8 @@ export function KioskConditionScreen({ condition, onContinue }) {
   const handlers = {
     pairAgain: () => dispatch(forgetKioskPairing()),
     tryNow: () => dispatch(requestSync()),
-    finishUp: onContinue,
-    carryOn: onContinue,
+    continueToCheckOut: onContinue,
+    keepWorking: onContinue,
   };
 
   return (

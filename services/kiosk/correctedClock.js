@@ -15,21 +15,21 @@ const MAX_SAMPLE_AGE_MS = MINUTE_MS;
  */
 export const INITIAL_CLOCK = { offset_ms: 0, last_time: null, is_estimated: false };
 
-function canFollow(lastTime, time) {
+function isPlausibleNextTime(lastTime, time) {
   return time >= lastTime - CLOCK_TOLERANCE_MS && time <= lastTime + MAX_CLOCK_GAP_MS;
 }
 
 /**
  * Returns `clock` moved on to `deviceTime`; its `last_time` is the current kiosk time. When the
- * device's clock has jumped to an impossible time, kiosk time carries on from the last one seen.
+ * device's clock has jumped to an impossible time, kiosk time continues from the last one seen.
  */
 export function advanceClock(clock, deviceTime) {
   const correctedTime = deviceTime + clock.offset_ms;
-  if (clock.last_time === null || canFollow(clock.last_time, correctedTime)) {
+  if (clock.last_time === null || isPlausibleNextTime(clock.last_time, correctedTime)) {
     return { ...clock, last_time: correctedTime };
   }
-  const wasSetRight = canFollow(clock.last_time, deviceTime);
-  if (wasSetRight) return { offset_ms: 0, last_time: deviceTime, is_estimated: false };
+  const isDeviceTimePlausible = isPlausibleNextTime(clock.last_time, deviceTime);
+  if (isDeviceTimePlausible) return { offset_ms: 0, last_time: deviceTime, is_estimated: false };
   return { ...clock, offset_ms: clock.last_time - deviceTime, is_estimated: true };
 }
 
@@ -40,7 +40,7 @@ export function advanceClock(clock, deviceTime) {
  */
 export function calibrateClock(clock, { sentAt, serverTime, receivedAt }, deviceTime) {
   if (receivedAt < sentAt || deviceTime < receivedAt || deviceTime - sentAt > MAX_SAMPLE_AGE_MS) {
-    throw new Error(`The clock sample from sentAt ${sentAt} is void at deviceTime ${deviceTime}.`);
+    throw new Error(`The clock sample from sentAt ${sentAt} is invalid at deviceTime ${deviceTime}.`);
   }
   const measuredOffset = Math.round(serverTime - (sentAt + receivedAt) / 2);
   const errorMs = (receivedAt - sentAt) / 2 + SECOND_MS;

@@ -26,7 +26,7 @@ function updateRecord(records, id, changes) {
   if (records.has(id)) records.set(id, { ...records.get(id), ...changes });
 }
 
-function changeJobCard({ jobCardChanges }, jobCardId, changes) {
+function recordJobCardChanges({ jobCardChanges }, jobCardId, changes) {
   jobCardChanges.set(jobCardId, { ...(jobCardChanges.get(jobCardId) ?? NO_CHANGES), ...changes });
 }
 
@@ -45,7 +45,7 @@ function adjustTotals(projection, entry, { sign, storedAt }) {
   if (storedAt && totalsAt && storedAt <= totalsAt) return;
   const current = projection.jobCardChanges.get(entry.job_card_id) ?? NO_CHANGES;
   const totals = QUANTITY_FIELDS.map((field) => [field, current[field] + sign * entry[field]]);
-  changeJobCard(projection, entry.job_card_id, Object.fromEntries(totals));
+  recordJobCardChanges(projection, entry.job_card_id, Object.fromEntries(totals));
 }
 
 const APPLIERS = {
@@ -59,7 +59,7 @@ const APPLIERS = {
   },
   [OPERATION_TYPES.jobCardStarted](projection, { payload }) {
     updateRecord(projection.sessions, payload.session_id, { job_card_id: payload.job_card_id });
-    changeJobCard(projection, payload.job_card_id, { wasStarted: true });
+    recordJobCardChanges(projection, payload.job_card_id, { wasStarted: true });
   },
   [OPERATION_TYPES.jobCardPaused]({ sessions }, { payload }) {
     updateRecord(sessions, payload.session_id, { job_card_id: null });
@@ -68,7 +68,7 @@ const APPLIERS = {
     const { session_id: sessionId, job_card_id: jobCardId } = operation.payload;
     updateRecord(projection.sessions, sessionId, { job_card_id: null });
     if (wasCorrectedAfter(projection.serverJobCards.get(jobCardId), 'reopen', operation)) return;
-    changeJobCard(projection, jobCardId, { completedAt: operation.occurred_at });
+    recordJobCardChanges(projection, jobCardId, { completedAt: operation.occurred_at });
   },
   [OPERATION_TYPES.entryRecorded](projection, operation, owner) {
     const serverEntry = projection.serverEntries.get(operation.client_id);

@@ -160,6 +160,19 @@ test('Undo voids the last entry and keeps it in the audit trail', async () => {
   await expectStoredRecords(plant, 'productionEntries', [{ good: 50, status: 'voided' }]);
 });
 
+test('Undo takes back a repeated entry and leaves the first', async () => {
+  await logGoodParts(app, 48);
+  await tapControl(app, 'Log 48 good again');
+  await app.findByLabelText('96 of 600 done');
+
+  await tapControl(app, /^Undo · /);
+
+  await expectStoredRecords(plant, 'productionEntries', [
+    { good: 48, status: 'valid' },
+    { good: 48, status: 'voided' },
+  ]);
+});
+
 test('Undo ends after 60 seconds', async () => {
   await logGoodParts(app, 50);
   await app.findByLabelText(/^Undo · /);

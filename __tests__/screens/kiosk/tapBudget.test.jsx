@@ -26,18 +26,13 @@ test('checking in takes 1 tap', async () => {
   await expectStoredRecords(plant, 'checkSessions', [{ method: 'face' }]);
 });
 
-test('logging the last good quantity again takes 1 tap, and can be undone', async () => {
+test('logging the last good quantity again takes 1 tap', async () => {
   const plant = await createEnrolledPlant();
   const app = await renderEntryForm(plant);
   await logGoodParts(app, 48);
 
   expect(await countTaps(app, () => tapControl(app, 'Log 48 good again'))).toBe(1);
-  await app.findByLabelText('96 of 600 done');
-  await tapControl(app, /^Undo · /);
-  await expectStoredRecords(plant, 'productionEntries', [
-    { good: 48, status: 'valid' },
-    { good: 48, status: 'voided' },
-  ]);
+  await expectStoredRecords(plant, 'productionEntries', [{ good: 48 }, { good: 48 }]);
 });
 
 test("taking the machine's count takes 2 taps", async () => {

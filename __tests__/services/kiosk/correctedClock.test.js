@@ -16,14 +16,14 @@ describe('advanceClock', () => {
   });
 
   test.each([YEAR_2000, Date.UTC(2037, 0, 1)])(
-    'carries on from the last time seen after a jump to %d',
+    'continues from the last time seen after a jump to %d',
     (deviceTime) => {
       const clock = advanceClock(advanceClock(CLOCK, deviceTime), deviceTime + MINUTE_MS);
       expect(clock).toMatchObject({ last_time: NOW + MINUTE_MS, is_estimated: true });
     },
   );
 
-  test('trusts the device again once its clock is set right', () => {
+  test('trusts the device again once its clock is corrected', () => {
     const clock = advanceClock(advanceClock(CLOCK, YEAR_2000), NOW + HOUR_MS);
     expect(clock).toEqual({ ...CLOCK, last_time: NOW + HOUR_MS });
   });
@@ -38,7 +38,7 @@ describe('calibrateClock', () => {
 
   test('rejects a sample from before a jump of the device clock', () => {
     const sample = { sentAt: NOW, serverTime: NOW, receivedAt: NOW };
-    expect(() => calibrateClock(CLOCK, sample, NOW + HOUR_MS)).toThrow('is void');
+    expect(() => calibrateClock(CLOCK, sample, NOW + HOUR_MS)).toThrow('is invalid');
   });
 
   test('does not take a slow request for a wrong clock', () => {

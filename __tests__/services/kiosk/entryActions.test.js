@@ -8,7 +8,7 @@ import {
   selectEntries,
   selectEntryDraft,
   selectJobCard,
-  selectUncountedParts,
+  selectUnloggedPartCount,
   startJobCard,
   submitEntryDraft,
   undoLastEntry,
@@ -166,11 +166,11 @@ describe("the machine's count", () => {
 
   test('offers the parts that the session has not logged', async () => {
     await submitEntry(kiosk, { good: 30, scrap: 2, reasonIds: { scrap: 'tolerance' } });
-    expect(kiosk.select(selectUncountedParts)).toBe(20);
+    expect(kiosk.select(selectUnloggedPartCount)).toBe(20);
   });
 
   test('is not offered offline, when it is out of date', () => {
     kiosk.dispatch(connectionChanged('offline'));
-    expect(kiosk.select(selectUncountedParts)).toBeNull();
+    expect(kiosk.select(selectUnloggedPartCount)).toBeNull();
   });
 });

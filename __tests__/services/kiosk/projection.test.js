@@ -79,14 +79,26 @@ test('a card that a supervisor reopened is not finished again by its operation',
   expect(getCard().status).toBe('paused');
 });
 
-test('an acknowledged item is retired after 10 minutes, and a pending one never', () => {
-  changeItem(storedEntry.id, { status: 'acknowledged', sent_at: START_TIME });
-  const countAfter = (durationMs) => {
-    kiosk.clock.time = START_TIME + durationMs;
+describe('retiring sent items', () => {
+  function listItemIdsAfter(durationMs) {
+    kiosk.clock.time += durationMs;
     kiosk.dispatch(retireSentItems());
-    return kiosk.select(selectAllItems).length;
-  };
-  expect([countAfter(9 * MINUTE_MS), countAfter(10 * MINUTE_MS)]).toEqual([3, 2]);
+    return kiosk.select(selectAllItems).map((item) => item.id);
+  }
+
+  test('keeps an acknowledged item for 9 minutes', () => {
+    changeItem(storedEntry.id, { status: 'acknowledged', sent_at: START_TIME });
+    expect(listItemIdsAfter(9 * MINUTE_MS)).toContain(storedEntry.id);
+  });
+
+  test('removes an acknowledged item after 10 minutes', () => {
+    changeItem(storedEntry.id, { status: 'acknowledged', sent_at: START_TIME });
+    expect(listItemIdsAfter(10 * MINUTE_MS)).not.toContain(storedEntry.id);
+  });
+
+  test('keeps a pending item', () => {
+    expect(listItemIdsAfter(10 * MINUTE_MS)).toContain(storedEntry.id);
+  });
 });
 
 test("the lists hold the operator's, the machine's and all open cards", () => {

@@ -55,7 +55,7 @@ export function FaceCheckInStep({ checkIn, onSupervisorCheckIn, onCancel }) {
           detail={<AttemptMeter failureCount={failureCount} />}
           {...getTexts('checkIn.notRecognised')}
         >
-          {renderRetryButton(checkIn.retry)}
+          {renderRetryButton(checkIn.retryCapture)}
           {cancelButton}
         </CheckInPanel>
       );

@@ -9,7 +9,7 @@ import { selectDowntimeRemarks, updateDowntimeRemarks } from '../../../redux/kio
 import { AppButton } from '../../common/AppButton.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { Card } from '../../common/Card.jsx';
-import { RemarksField } from '../RemarksField.jsx';
+import { RemarksButton } from '../RemarksButton.jsx';
 import { DowntimeTimer } from './DowntimeTimer.jsx';
 
 function TimerCard({ downtime }) {
@@ -64,7 +64,7 @@ export function DowntimePanel({ downtime, style }) {
       <TimerCard downtime={downtime} />
       {!endedDowntime && (
         <>
-          <RemarksField value={remarks} onChange={(text) => dispatch(updateDowntimeRemarks(text))} disabled={!downtime} />
+          <RemarksButton value={remarks} onChange={(text) => dispatch(updateDowntimeRemarks(text))} disabled={!downtime} />
           <AppButton
             large
             icon="play-outline"

@@ -62,7 +62,7 @@ export function ReasonTiles({ selectedReasonId, onChoose }) {
   );
 
   return (
-    <ScrollView persistentScrollbar style={styles.scroller} contentContainerStyle={styles.grid}>
+    <ScrollView persistentScrollbar style={styles.scrollView} contentContainerStyle={styles.grid}>
       {splitIntoChunks(reasons, COLUMN_COUNT).map((rowReasons) => (
         <TileRow
           key={rowReasons[0].id}
@@ -84,7 +84,7 @@ export function ReasonTiles({ selectedReasonId, onChoose }) {
 }
 
 const createStyles = ({ colors, tones, radii, sizes, space, text }) => ({
-  scroller: { flex: 1 },
+  scrollView: { flex: 1 },
   grid: { flexGrow: 1, gap: sizes.gap },
   row: { flexGrow: 1, minHeight: sizes.control * 2 },
   tile: {

@@ -32,7 +32,7 @@ export function DefectReasons({ field, quantity, reasonId, onChoose }) {
           </AppText>
         )}
       </View>
-      <ScrollView nestedScrollEnabled persistentScrollbar style={styles.scroller}>
+      <ScrollView nestedScrollEnabled persistentScrollbar style={styles.scrollView}>
         <View role="radiogroup" aria-label={question} style={styles.chips}>
           {hasList && (
             <AppButton
@@ -72,6 +72,6 @@ const createStyles = ({ sizes, space, isCompact }) => ({
   titleRow: { flexDirection: 'row', gap: space.md },
   answer: { flex: 1 },
   listButton: { minHeight: sizes.target },
-  scroller: { flexGrow: 1, height: sizes.target },
+  scrollView: { flexGrow: 1, height: sizes.target },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -2,7 +2,7 @@ import { QUANTITY_FIELDS } from '@shiftmark/domain';
 import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { Card } from '../../common/Card.jsx';
-import { RemarksField } from '../RemarksField.jsx';
+import { RemarksButton } from '../RemarksButton.jsx';
 import { DefectReasons } from './DefectReasons.jsx';
 import { LastEntry } from './LastEntry.jsx';
 import { QuantityStepper } from './QuantityStepper.jsx';
@@ -39,7 +39,7 @@ export function EntryFields({ form, canRepeat, onRepeat }) {
         ) : (
           <LastEntry canRepeat={canRepeat} onRepeat={onRepeat} />
         )}
-        <RemarksField value={draft.remarks} onChange={form.setRemarks} />
+        <RemarksButton value={draft.remarks} onChange={form.setRemarks} />
       </Card>
     </>
   );

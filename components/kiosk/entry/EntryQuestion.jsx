@@ -1,13 +1,13 @@
 import { getGoodQuantityLimit } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
-import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../../hooks/kiosk/useKioskTexts.js';
 import { ConfirmDialog } from '../../common/ConfirmDialog.jsx';
 import { ApprovalDialog } from '../approval/ApprovalDialog.jsx';
 
 /** Renders the `question` of `useEntrySubmission`. */
 export function EntryQuestion({ submission, jobCard }) {
   const { t } = useTranslation('kiosk');
-  const { describeQuantities, describeJobCard } = useRecordTexts();
+  const { describeQuantities, describeJobCard } = useKioskTexts();
   const { question, confirmQuantity, approveEntry, cancelQuestion } = submission;
 
   if (question.type === 'approval') {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../../hooks/kiosk/useKioskTexts.js';
 import { ConfirmDialog } from '../../common/ConfirmDialog.jsx';
 import { NoticeBanner } from '../../common/NoticeBanner.jsx';
 import { JobCardCount, JobCardProgressBar } from '../JobCardProgress.jsx';
@@ -7,7 +7,7 @@ import { UnsubmittedNotice } from './UnsubmittedNotice.jsx';
 
 export function FinishCardDialog({ jobCard, onConfirm, onCancel }) {
   const { t } = useTranslation('kiosk');
-  const { describeJobCard } = useRecordTexts();
+  const { describeJobCard } = useKioskTexts();
   const shortfall = jobCard.qty_planned - jobCard.qty_good;
 
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
-import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../../hooks/kiosk/useKioskTexts.js';
 import { selectMachine } from '../../../redux/kiosk/index.js';
 import { joinTextParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
@@ -14,7 +14,7 @@ import { JobCardCount, JobCardProgressBar } from '../JobCardProgress.jsx';
 export function JobCardHeader({ jobCard }) {
   const { t } = useTranslation('kiosk');
   const { formatDuration } = useFormatters();
-  const { describeStep } = useRecordTexts();
+  const { describeStep } = useKioskTexts();
   const { isCompact } = useTheme();
   const styles = useThemedStyles(createStyles);
   const machine = useSelector(selectMachine);

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { useEntryUndo } from '../../../hooks/kiosk/useEntryUndo.js';
-import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
-import { selectLastEntry } from '../../../redux/kiosk/index.js';
+import { useKioskTexts } from '../../../hooks/kiosk/useKioskTexts.js';
+import { selectLastValidEntry } from '../../../redux/kiosk/index.js';
 import { AppButton } from '../../common/AppButton.jsx';
 import { AppText } from '../../common/AppText.jsx';
 import { IconChip } from '../../common/IconChip.jsx';
@@ -29,10 +29,10 @@ function UndoButton({ style }) {
 export function LastEntry({ canRepeat, onRepeat }) {
   const { t } = useTranslation('kiosk');
   const { formatTime } = useFormatters();
-  const { describeQuantities } = useRecordTexts();
+  const { describeQuantities } = useKioskTexts();
   const styles = useThemedStyles(createStyles);
   const { isCompact } = useTheme();
-  const entry = useSelector(selectLastEntry);
+  const entry = useSelector(selectLastValidEntry);
 
   if (!entry) {
     return (

@@ -10,7 +10,7 @@ import { IconButton } from '../../common/IconButton.jsx';
 import { TouchSurface } from '../../common/TouchSurface.jsx';
 
 const FIELD_TONES = { good: 'running', rejected: 'down', rework: 'idle', scrap: 'down' };
-const MAX_LARGE_QUANTITY = 999;
+const MAX_QUANTITY_IN_LARGE_TYPE = 999;
 
 function StepButton({ onStep, ...buttonProps }) {
   const styles = useThemedStyles(createStyles);
@@ -52,7 +52,7 @@ export function QuantityStepper({ field, quantity, isSelected, needsReason, onSe
           tabular
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.quantity, quantity <= MAX_LARGE_QUANTITY && styles.largeQuantity]}
+          style={[styles.quantity, quantity <= MAX_QUANTITY_IN_LARGE_TYPE && styles.largeQuantity]}
         >
           {formatNumber(quantity)}
         </AppText>

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../../hooks/kiosk/useKioskTexts.js';
 import { selectEntryDraft } from '../../../redux/kiosk/index.js';
 import { NoticeBanner } from '../../common/NoticeBanner.jsx';
 
 /** Names the draft's quantities wherever the operator could leave them behind. */
 export function UnsubmittedNotice({ message }) {
   const { t } = useTranslation('kiosk');
-  const { describeQuantities } = useRecordTexts();
+  const { describeQuantities } = useKioskTexts();
   const quantities = describeQuantities(useSelector(selectEntryDraft));
   if (!quantities) return null;
   return (

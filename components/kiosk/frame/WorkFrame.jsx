@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useIsPortrait } from '../../../hooks/kiosk/useIsPortrait.js';
 import { useMachineState } from '../../../hooks/kiosk/useMachineState.js';
-import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../../hooks/kiosk/useKioskTexts.js';
 import { selectSessionOperator } from '../../../redux/kiosk/index.js';
 import { AppText } from '../../common/AppText.jsx';
 import { InitialsAvatar } from '../../common/InitialsAvatar.jsx';
@@ -12,7 +12,7 @@ import { KioskFrame } from './KioskFrame.jsx';
 function MachineHeading() {
   const isPortrait = useIsPortrait();
   const { machine, status, shift } = useMachineState();
-  const { describeMachine, describeShift } = useRecordTexts();
+  const { describeMachine, describeShift } = useKioskTexts();
   return (
     <>
       <AppText variant="heading" weight="bold" numberOfLines={1} style={styles.machineName}>

@@ -12,10 +12,10 @@ const SYMBOL_HEIGHT_SHARE = 0.36;
 function FaceScanSymbol({ size }) {
   const styles = useThemedStyles(createStyles);
   return (
-    <View style={[styles.centred, { width: size, height: size }]}>
+    <View style={[styles.centered, { width: size, height: size }]}>
       <View style={[StyleSheet.absoluteFill, styles.halo]} />
       <AppIcon name="scan-outline" color="onBrand" size={size * 0.66} />
-      <View style={[StyleSheet.absoluteFill, styles.centred]}>
+      <View style={[StyleSheet.absoluteFill, styles.centered]}>
         <AppIcon name="person" color="onBrand" size={size * 0.27} />
       </View>
     </View>
@@ -36,7 +36,7 @@ export function CheckInButton({ hasOpenSession, onPress }) {
       onLayout={({ nativeEvent: { layout } }) =>
         setSymbolSize(Math.min(MAX_SYMBOL_SIZE, Math.round(layout.height * SYMBOL_HEIGHT_SHARE)))
       }
-      style={[styles.centred, styles.button]}
+      style={[styles.centered, styles.button]}
     >
       {symbolSize > 0 && <FaceScanSymbol size={symbolSize} />}
       <AppText variant="display" color="onBrand" centered>
@@ -50,7 +50,7 @@ export function CheckInButton({ hasOpenSession, onPress }) {
 }
 
 const createStyles = ({ colors, radii, sizes, space }) => ({
-  centred: { alignItems: 'center', justifyContent: 'center' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   button: {
     flex: 1,
     gap: sizes.gap + space.xs,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useThemedStyles } from '../../../hooks/common/useTheme.js';
-import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../../hooks/kiosk/useKioskTexts.js';
 import {
   selectActiveJobCard,
   selectOpenSession,
@@ -17,7 +17,7 @@ import { InitialsAvatar } from '../../common/InitialsAvatar.jsx';
 export function OpenSessionRow() {
   const { t } = useTranslation('kiosk');
   const { formatTime } = useFormatters();
-  const { describeJobCard, describeProgress } = useRecordTexts();
+  const { describeJobCard, describeProgress } = useKioskTexts();
   const styles = useThemedStyles(createStyles);
   const session = useSelector(selectOpenSession);
   const operator = useSelector(selectSessionOperator);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
-import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../../hooks/kiosk/useKioskTexts.js';
 import { useShiftSummary } from '../../../hooks/kiosk/useShiftSummary.js';
 import { AppText } from '../../common/AppText.jsx';
 import { ShiftTimeline } from '../../common/ShiftTimeline.jsx';
@@ -12,7 +12,7 @@ import { StatFigure } from '../../common/StatFigure.jsx';
 export function ShiftSummary() {
   const { t } = useTranslation('kiosk');
   const { formatDuration, formatMinutes, formatNumber } = useFormatters();
-  const { describeShift } = useRecordTexts();
+  const { describeShift } = useKioskTexts();
   const { isCompact } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { shift, period, segments, remainingMs, goodCount, downtimeMs, openCardCount } =

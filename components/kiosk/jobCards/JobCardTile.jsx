@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
-import { useRecordTexts } from '../../../hooks/kiosk/useRecordTexts.js';
+import { useKioskTexts } from '../../../hooks/kiosk/useKioskTexts.js';
+import { joinSpokenParts } from '../../../utils/textParts.js';
 import { AppText } from '../../common/AppText.jsx';
 import { TonePill } from '../../common/TonePill.jsx';
 import { TouchSurface } from '../../common/TouchSurface.jsx';
@@ -38,14 +39,14 @@ export function JobCardTile({ jobCard, today, otherMachineCode, onPress }) {
   const { t } = useTranslation('kiosk');
   const { isCompact } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { describeJobCard, describeStep, describeProgress } = useRecordTexts();
+  const { describeJobCard, describeStep, describeProgress } = useKioskTexts();
   const isOpen = isJobCardOpen(jobCard);
   const isStarted = isOpen && jobCard.status !== 'pending';
   const statusLabel = t(`jobCard.statuses.${jobCard.status}`);
 
   return (
     <TouchSurface
-      label={[describeJobCard(jobCard), statusLabel, describeProgress(jobCard)].join(', ')}
+      label={joinSpokenParts([describeJobCard(jobCard), statusLabel, describeProgress(jobCard)])}
       disabled={!isOpen}
       onPress={() => onPress(jobCard)}
       style={[styles.tile, isStarted && styles.started]}

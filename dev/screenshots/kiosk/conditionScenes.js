@@ -10,7 +10,7 @@ import { clickControl, waitForText } from '../sceneTools.js';
 import { createKioskPlant, toMinutesAgo } from './createKioskPlant.js';
 import {
   captureVariants,
-  dismissToast,
+  waitForToastToHide,
   dispatchAction,
   openEntryForm,
   openKiosk,
@@ -44,7 +44,7 @@ export const conditionScenes = {
     await clickControl(page, 'Call supervisor');
     await waitForText(page, 'Offline · 2 pending');
     await capture(page, 'entry-offline');
-    await dismissToast(page);
+    await waitForToastToHide(page);
     await clickControl(page, 'Offline · 2 pending');
     await captureVariants(capture, page, 'sync-pending');
     await page.context().setOffline(false);

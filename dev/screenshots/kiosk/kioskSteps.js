@@ -1,9 +1,9 @@
 import { clickControl, waitForText } from '../sceneTools.js';
 import { createKioskPlant } from './createKioskPlant.js';
 
-export const ARABIC = { language: 'ar', sizes: ['tablet'], schemes: ['light'] };
-export const SPANISH = { language: 'es', sizes: ['smallTablet'], schemes: ['light'] };
-export const PORTRAIT = { sizes: ['portraitTablet'], schemes: ['light'] };
+const ARABIC = { language: 'ar', sizes: ['tablet'], schemes: ['light'] };
+const SPANISH = { language: 'es', sizes: ['smallTablet'], schemes: ['light'] };
+const PORTRAIT = { sizes: ['portraitTablet'], schemes: ['light'] };
 
 /** Captures the standard sizes and schemes, then Arabic, Spanish and portrait. */
 export async function captureVariants(capture, page, name) {
@@ -47,4 +47,4 @@ export async function typeQuantity(page, label, quantity) {
   await typeDigits(page, quantity);
 }
 
-export const dismissToast = (page) => page.waitForTimeout(4500);
+export const waitForToastToHide = (page) => page.waitForTimeout(4500);

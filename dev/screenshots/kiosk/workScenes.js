@@ -3,7 +3,7 @@ import { clickControl, waitForText } from '../sceneTools.js';
 import { createKioskPlant, toMinutesAgo } from './createKioskPlant.js';
 import {
   captureVariants,
-  dismissToast,
+  waitForToastToHide,
   openEntryForm,
   openKiosk,
   presentFace,
@@ -147,7 +147,7 @@ export const workScenes = {
     await clickControl(page, 'Give reason');
     await capture(page, 'downtime-explain');
     await clickControl(page, 'Tool change', 'radio');
-    await dismissToast(page);
+    await waitForToastToHide(page);
     await plant.updateRecord('checkSessions', 'earlier', { check_in_at: toMinutesAgo(400) });
     await waitForText(page, 'began at');
     await capture(page, 'entry-shift-change');

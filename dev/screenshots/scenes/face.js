@@ -1,12 +1,10 @@
 import { createStaffAccount } from '../../../test-utils/testAccounts.js';
 import { createTestPlant } from '../../../test-utils/testPlant.js';
 import { seedFaces } from '../../seed/seedFaces.js';
+import { callCamera } from '../kiosk/kioskSteps.js';
 import { clickControl, waitForText } from '../sceneTools.js';
 
 const LONG_NAME = 'Maria de los Ángeles Fernández-Castellanos';
-
-const controlCamera = (page, method, ...values) =>
-  page.evaluate(([name, list]) => globalThis.shiftmarkCamera[name](...list), [method, values]);
 
 /** Opens the enrolment screen of an operator, in a plant where Priya Nair has the first sample face. */
 async function openEnrolment(openApp, operatorName) {
@@ -38,16 +36,16 @@ export const scenes = {
     await capture(page, 'capture-no-face', { sizes: ['phone', 'smallPhone', 'tablet'] });
     await capture(page, 'capture-no-face', { language: 'ar', sizes: ['phone'] });
 
-    await controlCamera(page, 'showFace', 'face7');
+    await callCamera(page, 'showFace', 'face7');
     await waitForText(page, 'Capture 2 of 3');
-    await controlCamera(page, 'showFace', 'face7', { defect: 'too_small' });
+    await callCamera(page, 'showFace', 'face7', { defect: 'too_small' });
     await waitForText(page, 'Step closer');
     await capture(page, 'capture-too-small');
-    await controlCamera(page, 'showFace', 'face7', { defect: 'too_dark' });
+    await callCamera(page, 'showFace', 'face7', { defect: 'too_dark' });
     await waitForText(page, 'Too dark');
     await capture(page, 'capture-too-dark');
 
-    await controlCamera(page, 'showFace', 'face7');
+    await callCamera(page, 'showFace', 'face7');
     await waitForText(page, 'Ready to check in');
     await capture(page, 'saved');
   },
@@ -55,21 +53,21 @@ export const scenes = {
   async problems({ openApp, capture }) {
     const page = await openEnrolment(openApp, LONG_NAME);
     await capture(page, 'consent-long-name', { language: 'es' });
-    await controlCamera(page, 'setPermission', 'undetermined', { answer: 'blocked' });
+    await callCamera(page, 'setPermission', 'undetermined', { answer: 'blocked' });
     await startCaptures(page);
     await capture(page, 'permission-not-asked');
     await clickControl(page, 'Allow camera');
     await capture(page, 'permission-blocked');
     await clickControl(page, 'Cancel');
 
-    await controlCamera(page, 'setPermission', 'granted');
-    await controlCamera(page, 'setFailing', true);
+    await callCamera(page, 'setPermission', 'granted');
+    await callCamera(page, 'setFailing', true);
     await startCaptures(page);
     await waitForText(page, 'The camera isn’t working');
     await capture(page, 'camera-failed');
 
-    await controlCamera(page, 'setFailing', false);
-    await controlCamera(page, 'showFace', 'face1');
+    await callCamera(page, 'setFailing', false);
+    await callCamera(page, 'showFace', 'face1');
     await page.route('**/enrolFace', (route) => route.abort(), { times: 1 });
     await clickControl(page, 'Try again');
     await waitForText(page, 'Can’t reach the server');

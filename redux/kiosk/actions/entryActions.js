@@ -11,8 +11,8 @@ import {
   selectEntryDraft,
   selectHasEntryDraft,
   selectIsOwnDraft,
+  selectLastValidEntry,
   selectLastEntry,
-  selectNewestEntry,
   selectUndoableEntry,
 } from '../selectors/entrySelectors.js';
 import { selectActiveJobCard, selectJobCard } from '../selectors/jobCardSelectors.js';
@@ -63,7 +63,7 @@ function planEntry({ state, session, shift, build }, { values, approver, draftId
     operations: [build(buildEntryOperation, fields)],
     draftId,
     selectDetails: (savedState) => ({
-      entry: selectLastEntry(savedState),
+      entry: selectLastValidEntry(savedState),
       jobCard: selectJobCard(savedState, jobCard.id),
     }),
   };
@@ -88,12 +88,12 @@ function wasJustRepeated({ state, now }) {
 export const repeatLastEntry = createKioskAction(({ approver = null } = {}, context) => {
   if (!context.session) return createRefusedResult('noSession');
   if (wasJustRepeated(context)) return UNCHANGED;
-  const values = { good: selectLastEntry(context.state)?.good ?? 0 };
+  const values = { good: selectLastValidEntry(context.state)?.good ?? 0 };
   return planEntry(context, { values, approver });
 });
 
 export const undoLastEntry = createKioskAction((_, { state, now, session, build }) => {
-  if (selectNewestEntry(state)?.status === 'voided') return UNCHANGED;
+  if (selectLastEntry(state)?.status === 'voided') return UNCHANGED;
   const entry = selectUndoableEntry(state, now);
   if (!entry) return createRefusedResult('undoExpired');
   return {

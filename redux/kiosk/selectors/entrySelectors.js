@@ -26,21 +26,21 @@ const isOnActiveCard = (entry, session) =>
   entry.session_id === session?.id && entry.job_card_id === session.job_card_id;
 
 /** The session's last valid entry on its card. */
-export const selectLastEntry = createSelector(
+export const selectLastValidEntry = createSelector(
   [selectProjection, selectOpenSession],
   ({ entries }, session) =>
     entries.findLast((entry) => isOnActiveCard(entry, session) && isNotVoided(entry)) ?? null,
 );
 
-/** The session's very last entry on its card, voided or not. */
-export const selectNewestEntry = createSelector(
+/** The session's last entry on its card, voided or not. */
+export const selectLastEntry = createSelector(
   [selectProjection, selectOpenSession],
   ({ entries }, session) => entries.findLast((entry) => isOnActiveCard(entry, session)) ?? null,
 );
 
-/** Only the newest entry can be undone, so a second tap on Undo never reaches the one before. */
+/** Only the last entry can be undone, so a second tap on Undo never reaches the one before. */
 export function selectUndoableEntry(state, now) {
-  const entry = selectNewestEntry(state);
+  const entry = selectLastEntry(state);
   const isUndoable = entry?.status === 'valid' && now - entry.recorded_at <= UNDO_WINDOW_MS;
   return isUndoable ? entry : null;
 }
@@ -59,7 +59,7 @@ export function selectPartBalance(state) {
 }
 
 /** Parts that the machine counted in this session and nobody logged, or null when not known. */
-export function selectUncountedParts(state) {
+export function selectUnloggedPartCount(state) {
   const { partBaseline } = state.kioskDevice;
   const session = selectOpenSession(state);
   const hasBaseline = session !== null && partBaseline?.sessionId === session.id;

@@ -76,7 +76,7 @@ export const selectCheckInPlan = createLatestSelector(
 );
 
 /** Sums the time that `events` cover from `startAt` to `endAt`. An overlap counts once. */
-function sumCoveredTime(events, startAt, endAt) {
+function sumCoveredMs(events, startAt, endAt) {
   let coveredUntil = startAt;
   const sortedEvents = [...events].sort((first, second) => first.start_at - second.start_at);
   return sumBy(sortedEvents, (event) => {
@@ -93,7 +93,7 @@ export const selectSessionSummary = createLatestSelector(
     session && {
       ...quantities,
       durationMs: Math.max(0, now - session.check_in_at),
-      downtimeMs: sumCoveredTime(downtimeEvents, session.check_in_at, now),
+      downtimeMs: sumCoveredMs(downtimeEvents, session.check_in_at, now),
     },
 );
 

@@ -5,7 +5,7 @@ import { formatShiftTitle } from '../../utils/shiftTitle.js';
 import { joinTextParts } from '../../utils/textParts.js';
 
 /** Returns functions that name records in the operator's words. */
-export function useRecordTexts() {
+export function useKioskTexts() {
   const { t } = useTranslation('kiosk');
   return useMemo(
     () => ({

@@ -58,7 +58,8 @@ function RemarksEditor({ value, onChange, onClose }) {
   );
 }
 
-export function RemarksField({ value, onChange, disabled = false }) {
+/** Shows the remark, and opens its editor. */
+export function RemarksButton({ value, onChange, disabled = false }) {
   const { t } = useTranslation('kiosk');
   const styles = useThemedStyles(createStyles);
   const [isEditing, setIsEditing] = useState(false);
