@@ -1,4 +1,9 @@
-export { chooseDowntimeReason, endDowntime, explainDowntime, updateDowntimeRemarks } from './actions/downtimeActions.js';
+export {
+  chooseDowntimeReason,
+  endDowntime,
+  explainDowntime,
+  updateDowntimeRemarks,
+} from './actions/downtimeActions.js';
 export {
   repeatLastEntry,
   submitEntryDraft,

@@ -26,12 +26,12 @@ export function FaceEnrolmentScreen({ route }) {
   const cause = enrolment.canEnrol ? 'operatorMissing' : 'notAllowed';
   return (
     <ScreenLayout title={t('face:enrolment.title')}>
-        <EmptyState
-          icon={enrolment.canEnrol ? 'person-remove-outline' : 'lock-closed-outline'}
-          tone="neutral"
-          title={t(`face:enrolment.${cause}.title`)}
-          message={t(`face:enrolment.${cause}.message`)}
-        />
+      <EmptyState
+        icon={enrolment.canEnrol ? 'person-remove-outline' : 'lock-closed-outline'}
+        tone="neutral"
+        title={t(`face:enrolment.${cause}.title`)}
+        message={t(`face:enrolment.${cause}.message`)}
+      />
     </ScreenLayout>
   );
 }

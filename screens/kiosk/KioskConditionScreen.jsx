@@ -13,7 +13,11 @@ import { forgetKioskPairing } from '../../redux/slices/identitySlice.js';
 // The first action is the main one.
 const CONDITIONS = {
   revoked: { icon: 'unlink-outline', tone: 'down', actionNames: ['pairAgain'] },
-  storageFull: { icon: 'server-outline', tone: 'down', actionNames: ['tryNow', 'continueToCheckOut'] },
+  storageFull: {
+    icon: 'server-outline',
+    tone: 'down',
+    actionNames: ['tryNow', 'continueToCheckOut'],
+  },
   storageUnreadable: { icon: 'warning-outline', tone: 'down', actionNames: ['tryNow'] },
   neverSynced: { icon: 'cloud-offline-outline', tone: 'idle', actionNames: ['tryNow'] },
   downloading: { icon: 'cloud-download-outline', tone: 'brand', actionNames: [] },

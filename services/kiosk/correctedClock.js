@@ -40,7 +40,9 @@ export function advanceClock(clock, deviceTime) {
  */
 export function calibrateClock(clock, { sentAt, serverTime, receivedAt }, deviceTime) {
   if (receivedAt < sentAt || deviceTime < receivedAt || deviceTime - sentAt > MAX_SAMPLE_AGE_MS) {
-    throw new Error(`The clock sample from sentAt ${sentAt} is invalid at deviceTime ${deviceTime}.`);
+    throw new Error(
+      `The clock sample from sentAt ${sentAt} is invalid at deviceTime ${deviceTime}.`,
+    );
   }
   const measuredOffset = Math.round(serverTime - (sentAt + receivedAt) / 2);
   const errorMs = (receivedAt - sentAt) / 2 + SECOND_MS;

@@ -71,7 +71,7 @@ test('the same face resumes the entry form with its draft', async () => {
   expect(await app.findByLabelText('Good 42')).toBeOnTheScreen();
 });
 
-test("the same face resumes a running stop with its remark", async () => {
+test('the same face resumes a running stop with its remark', async () => {
   const app = await renderEntryForm(await createEnrolledPlant());
   await startDowntime(app);
   await typeRemark(app, 'Insert chipped');

@@ -80,7 +80,9 @@ describe('the PIN pad', () => {
 
   test('approves nobody when the try cannot be stored', async () => {
     await app.findByText('Type your approval PIN');
-    jest.spyOn(app.services.secureStorage, 'setItem').mockRejectedValue(new Error('Keystore error'));
+    jest
+      .spyOn(app.services.secureStorage, 'setItem')
+      .mockRejectedValue(new Error('Keystore error'));
 
     await typeDigits(app, APPROVAL_PIN);
 

@@ -64,7 +64,11 @@ export function DowntimePanel({ downtime, style }) {
       <TimerCard downtime={downtime} />
       {!endedDowntime && (
         <>
-          <RemarksButton value={remarks} onChange={(text) => dispatch(updateDowntimeRemarks(text))} disabled={!downtime} />
+          <RemarksButton
+            value={remarks}
+            onChange={(text) => dispatch(updateDowntimeRemarks(text))}
+            disabled={!downtime}
+          />
           <AppButton
             large
             icon="play-outline"

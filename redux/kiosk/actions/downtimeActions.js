@@ -6,7 +6,11 @@ import {
 } from '@shiftmark/domain';
 import { selectReasonsById } from '../selectors/cacheSelectors.js';
 import { selectActiveJobCard } from '../selectors/jobCardSelectors.js';
-import { selectDowntimeEvents, selectDowntimeRemarks, selectOpenDowntime } from '../selectors/projectionSelectors.js';
+import {
+  selectDowntimeEvents,
+  selectDowntimeRemarks,
+  selectOpenDowntime,
+} from '../selectors/projectionSelectors.js';
 import { downtimeDraftSet } from '../slices/kioskDeviceSlice.js';
 import { createKioskAction, createRefusedResult, UNCHANGED } from './createKioskAction.js';
 

@@ -52,13 +52,19 @@ export const selectMachinesById = createSelector(
 );
 
 export const selectActiveOperators = createSelector(selectOperators, (operators) =>
-  sortByText(operators.filter((operator) => operator.active && !operator.archived), 'full_name'),
+  sortByText(
+    operators.filter((operator) => operator.active && !operator.archived),
+    'full_name',
+  ),
 );
 
 export const selectActiveReasons = createSelector(
   [selectReasons, (state, kind) => kind],
   (reasons, kind) =>
-    sortByText(reasons.filter((reason) => reason.kind === kind && reason.active), 'label'),
+    sortByText(
+      reasons.filter((reason) => reason.kind === kind && reason.active),
+      'label',
+    ),
 );
 
 export const selectRunIntervals = createSelector(
