@@ -75,6 +75,8 @@ test('the same face resumes a running stop with its remark', async () => {
   const app = await renderEntryForm(await createEnrolledPlant());
   await startDowntime(app);
   await typeRemark(app, 'Insert chipped');
+  await tapControl(app, 'Close');
+  await app.findByText('All saved');
   await passInactivityTimeout(app);
 
   await presentFace(app);
