@@ -95,7 +95,7 @@ const createStyles = ({ sizes, space }) => ({
     justifyContent: 'center',
     gap: sizes.gap,
     width: '100%',
-    maxWidth: 920,
+    maxWidth: 940,
   },
   scrollView: { flexGrow: 0 },
   summary: { gap: sizes.gap },

@@ -10,7 +10,8 @@ export function CheckInPanel({ icon, tone, leading, title, message, detail, chil
   return (
     <>
       <ScrollView contentContainerStyle={styles.content} aria-live="polite">
-        {leading ?? <IconChip icon={icon} tone={tone} size={isCompact ? 56 : 72} />}
+        {leading}
+        {icon && <IconChip icon={icon} tone={tone} size={isCompact ? 56 : 72} />}
         <AppText role="heading" variant="display" numberOfLines={3}>
           {title}
         </AppText>

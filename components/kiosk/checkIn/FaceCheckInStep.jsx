@@ -68,9 +68,10 @@ export function FaceCheckInStep({ checkIn, onSupervisorCheckIn, onCancel }) {
         </CheckInPanel>
       );
     case 'captureProblem': {
-      const { icon, title, message, actionLabel, onAction } = capture.problem;
+      // The viewfinder shows the problem's icon.
+      const { title, message, actionLabel, onAction } = capture.problem;
       return (
-        <CheckInPanel icon={icon} tone="idle" title={title} message={message}>
+        <CheckInPanel title={title} message={message}>
           <AppButton large label={actionLabel} onPress={() => onAction()} />
           <CallSupervisorButton />
           {exitButtons}

@@ -38,7 +38,13 @@ function TimerCard({ downtime }) {
       <AppText variant="label" color="down" centered numberOfLines={2}>
         {isEnded ? t('downtime.unexplained') : reasonLabel}
       </AppText>
-      <DowntimeTimer downtime={downtime} variant="hero" centered adjustsFontSizeToFit />
+      <DowntimeTimer
+        downtime={downtime}
+        variant="hero"
+        centered
+        allowFontScaling={false}
+        adjustsFontSizeToFit
+      />
       <AppText color="textSecondary" centered>
         {isEnded
           ? t('downtime.period', { start, end: formatTime(downtime.end_at) })

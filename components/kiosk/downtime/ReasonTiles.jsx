@@ -1,7 +1,8 @@
 import { splitIntoChunks } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { MAX_FONT_SCALE } from '../../../constants/typography.js';
 import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
 import { selectActiveReasons } from '../../../redux/kiosk/index.js';
 import { AppIcon } from '../../common/AppIcon.jsx';
@@ -15,9 +16,12 @@ const MAX_LARGE_TILE_COUNT = 6;
 
 function ReasonTile({ reason, isSelected, isLarge, onPress }) {
   const { t } = useTranslation('kiosk');
-  const { sizes } = useTheme();
+  const { sizes, text } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useThemedStyles(createStyles);
   const color = isSelected ? 'down' : 'text';
+  // Two lines high, so that the icons of a row align whatever their labels are.
+  const largeLabelHeight = 2 * text.heading.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <TouchSurface
@@ -32,7 +36,7 @@ function ReasonTile({ reason, isSelected, isLarge, onPress }) {
         color={color}
         size={sizes.icon * (isLarge ? 2 : 1.3)}
       />
-      <View style={isLarge && styles.largeLabel}>
+      <View style={isLarge && { minHeight: largeLabelHeight }}>
         <AppText variant={isLarge ? 'heading' : 'label'} color={color} centered numberOfLines={3}>
           {reason.label}
         </AppText>
@@ -83,7 +87,7 @@ export function ReasonTiles({ selectedReasonId, onChoose }) {
   );
 }
 
-const createStyles = ({ colors, tones, radii, sizes, space, text }) => ({
+const createStyles = ({ colors, tones, radii, sizes, space }) => ({
   scrollView: { flex: 1 },
   grid: { flexGrow: 1, gap: sizes.gap },
   row: { flexGrow: 1, minHeight: sizes.control * 2 },
@@ -99,7 +103,5 @@ const createStyles = ({ colors, tones, radii, sizes, space, text }) => ({
     borderRadius: radii.card,
     borderWidth: 2,
   },
-  // Two lines high, so that the icons of a row align whatever their labels are.
-  largeLabel: { minHeight: text.heading.lineHeight * 2 },
   selected: { backgroundColor: tones.down.tint, borderColor: tones.down.text },
 });

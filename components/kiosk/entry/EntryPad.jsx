@@ -35,12 +35,12 @@ function BlockedSubmitButton({ reason, isWarning }) {
 }
 
 /** The machine's count, the number pad and Submit. `form` is from `useEntryForm`. */
-export function EntryPad({ form, blockedReason, onSubmit, style }) {
+export function EntryPad({ form, blockedReason, onSubmit }) {
   const { t } = useTranslation('kiosk');
   const styles = useThemedStyles(createStyles);
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       {form.machineCount !== null && (
         <AppButton
           variant="tinted"
@@ -71,11 +71,12 @@ export function EntryPad({ form, blockedReason, onSubmit, style }) {
 }
 
 const createStyles = ({ colors, tones, radii, space, isCompact }) => ({
-  card: { gap: space.sm, padding: isCompact ? space.sm : space.md },
+  card: { flexGrow: 1, gap: space.sm, padding: isCompact ? space.sm : space.md },
   submit: { minHeight: isCompact ? 72 : 80 },
   blocked: {
     justifyContent: 'center',
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     backgroundColor: colors.page,
     borderColor: tones.neutral.border,
     borderRadius: radii.tile,

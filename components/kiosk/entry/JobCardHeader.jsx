@@ -32,17 +32,17 @@ export function JobCardHeader({ jobCard }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.names}>
-          <AppText role="heading" variant="title" numberOfLines={1}>
+      <View>
+        <View style={styles.row}>
+          <AppText role="heading" variant="title" numberOfLines={1} style={styles.fill}>
             {jobCard.operation}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <JobCardCount jobCard={jobCard} />
+        </View>
+        <View style={styles.row}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
             {joinTextParts([describeStep(jobCard), jobCard.product])}
           </AppText>
-        </View>
-        <View style={styles.totals}>
-          <JobCardCount jobCard={jobCard} />
           <AppText variant="caption" color={remainingCount > 0 ? 'textSecondary' : 'running'}>
             {describeRemainder()}
           </AppText>
@@ -60,6 +60,5 @@ const createStyles = ({ space, isCompact }) => ({
     paddingVertical: isCompact ? space.md : space.lg,
   },
   row: { flexDirection: 'row', gap: space.lg },
-  names: { flex: 1 },
-  totals: { alignItems: 'flex-end' },
+  fill: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useTheme, useThemedStyles } from '../../../hooks/common/useTheme.js';
+import { View } from 'react-native';
+import { useThemedStyles } from '../../../hooks/common/useTheme.js';
+import { useActionBarDensity } from '../../../hooks/kiosk/useActionBarDensity.js';
 import { useDowntimeSheet } from '../../../hooks/kiosk/useDowntimeSheet.js';
 import { useOpenDowntime } from '../../../hooks/kiosk/useOpenDowntime.js';
 import { KIOSK_ROUTES } from '../../../navigation/routes/kioskRoutes.js';
@@ -10,6 +11,9 @@ import { AppText } from '../../common/AppText.jsx';
 import { TouchSurface } from '../../common/TouchSurface.jsx';
 import { CallSupervisorButton } from '../CallSupervisorButton.jsx';
 import { DowntimeTimer } from '../downtime/DowntimeTimer.jsx';
+
+/** The largest font scale at which two lines fit the height of a button. */
+const TWO_LINE_FONT_SCALE = 1.1;
 
 function DowntimeButtons() {
   const { t } = useTranslation('kiosk');
@@ -34,10 +38,21 @@ function DowntimeButtons() {
         onPress={() => openSheet()}
         style={styles.runningDowntime}
       >
-        <AppText variant="small" weight="semibold" color="down" numberOfLines={1}>
+        <AppText
+          variant="small"
+          weight="semibold"
+          color="down"
+          numberOfLines={1}
+          maxFontSizeMultiplier={TWO_LINE_FONT_SCALE}
+        >
           {reasonLabel}
         </AppText>
-        <DowntimeTimer downtime={downtime} variant="heading" weight="bold" />
+        <DowntimeTimer
+          downtime={downtime}
+          variant="heading"
+          weight="bold"
+          maxFontSizeMultiplier={TWO_LINE_FONT_SCALE}
+        />
       </TouchSurface>
       <AppButton
         variant="danger"
@@ -53,12 +68,8 @@ function DowntimeButtons() {
 export function WorkActionBar({ actions = [] }) {
   const { t } = useTranslation('kiosk');
   const navigation = useNavigation();
-  const { isCompact } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { downtime } = useOpenDowntime();
-  const { fontScale } = useWindowDimensions();
-  const isCrowded = isCompact && actions.length > 0 && (downtime !== null || fontScale > 1);
-  const showsIcons = !(isCrowded && fontScale > 1);
+  const { hasIcons, hasCallLabel } = useActionBarDensity({ hasScreenActions: actions.length > 0 });
 
   return (
     <View style={styles.bar}>
@@ -68,13 +79,13 @@ export function WorkActionBar({ actions = [] }) {
           key={action.label}
           variant="secondary"
           {...action}
-          icon={showsIcons ? action.icon : null}
+          icon={hasIcons ? action.icon : null}
         />
       ))}
-      <CallSupervisorButton isIconOnly={isCrowded} />
+      <CallSupervisorButton isIconOnly={!hasCallLabel} />
       <AppButton
         variant="secondary"
-        icon={showsIcons ? 'log-out-outline' : null}
+        icon={hasIcons ? 'log-out-outline' : null}
         label={t('checkOut.action')}
         onPress={() => navigation.navigate(KIOSK_ROUTES.checkOut)}
         style={styles.checkOut}

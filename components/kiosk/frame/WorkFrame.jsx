@@ -53,7 +53,7 @@ export function WorkFrame({ children }) {
 }
 
 const styles = StyleSheet.create({
-  machineName: { flexShrink: 1, maxWidth: '52%' },
-  shiftName: { flexShrink: 2 },
+  machineName: { flexShrink: 1, maxWidth: '60%' },
+  shiftName: { flex: 1 },
   operatorName: { maxWidth: '17%' },
 });

@@ -20,6 +20,7 @@ export function MachineOverview() {
   const { downtime, reasonLabel } = useOpenDowntime();
   // `status_at` belongs to the server's status, which lags the kiosk's while offline.
   const statusMs = machine.status === status ? now - machine.status_at : 0;
+  const isHeroCode = machine.code.length <= MAX_HERO_CODE_LENGTH;
 
   return (
     <View style={styles.overview}>
@@ -42,13 +43,12 @@ export function MachineOverview() {
       <View>
         <AppText
           role="heading"
-          variant={machine.code.length > MAX_HERO_CODE_LENGTH ? 'display' : 'hero'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          variant={isHeroCode ? 'hero' : 'display'}
+          allowFontScaling={!isHeroCode}
         >
           {machine.code}
         </AppText>
-        <AppText variant="title" weight="regular" color="textSecondary" numberOfLines={1}>
+        <AppText variant="title" weight="regular" color="textSecondary" numberOfLines={2}>
           {machine.name}
         </AppText>
       </View>

@@ -27,19 +27,21 @@ export function OpenSessionRow() {
   return (
     <View style={styles.row}>
       <InitialsAvatar name={operator.full_name} />
-      <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={1}>
-          {operator.full_name}
-        </AppText>
+      <View style={styles.fill}>
+        <View style={styles.nameRow}>
+          <AppText variant="label" numberOfLines={1} style={styles.fill}>
+            {operator.full_name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('idle.since', { time: formatTime(session.check_in_at) })}
+          </AppText>
+        </View>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {jobCard
             ? joinTextParts([describeJobCard(jobCard), describeProgress(jobCard)])
             : t('idle.noActiveCard')}
         </AppText>
       </View>
-      <AppText variant="caption" color="textSecondary">
-        {t('idle.since', { time: formatTime(session.check_in_at) })}
-      </AppText>
     </View>
   );
 }
@@ -54,5 +56,6 @@ const createStyles = ({ colors, radii, space }) => ({
     borderRadius: radii.tile,
     borderWidth: 1,
   },
-  texts: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  fill: { flex: 1 },
 });

@@ -59,10 +59,10 @@ export function JobCardTile({ jobCard, today, otherMachineCode, onPress }) {
           {otherMachineCode && <TonePill tone="idle" label={otherMachineCode} />}
           <TonePill label={statusLabel} {...STATUS_PILLS[jobCard.status]} />
         </View>
-        <AppText variant="title" numberOfLines={1} style={styles.operation}>
+        <AppText variant="title" numberOfLines={2} style={styles.operation}>
           {jobCard.operation}
         </AppText>
-        <AppText color="textSecondary" numberOfLines={1}>
+        <AppText color="textSecondary" numberOfLines={2}>
           {jobCard.product}
         </AppText>
       </View>
