@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import { enrolSampleFace, setTestApprovalPin } from './faceEnrolment.js';
 import { renderKioskApp } from './renderApp.jsx';
 import { createStaffAccount } from './testAccounts.js';
@@ -32,23 +31,12 @@ export async function addApprover(plant) {
   return supervisor;
 }
 
-/** Presses the control with this accessible `label`, once it is enabled. */
-export async function tapControl(app, label) {
-  const control = await waitUntil(() => {
-    // A failing `getBy` query formats the whole tree, which is too slow to poll.
-    const element = app.queryByLabelText(label);
-    const { accessibilityState, 'aria-disabled': isAriaDisabled } = element?.props ?? {};
-    if (!element || isAriaDisabled || accessibilityState?.disabled) {
-      throw new Error(`No enabled control has the label ${label}.`);
-    }
-    return element;
-  });
-  fireEvent.press(control);
-}
+/** Presses the button or choice with this accessible `name`, once it is enabled. */
+export const tapControl = (app, name) => app.press(name, /^(button|radio|checkbox)$/);
 
 export async function presentFace(app, faceName = OPERATOR_FACE, options) {
   app.services.camera.showFace(faceName, options);
-  await tapControl(app, /^Tap to (check in|continue)$/);
+  await app.press(/^Tap to (check in|continue)$/);
 }
 
 export async function checkInByFace(app, faceName) {
@@ -57,7 +45,7 @@ export async function checkInByFace(app, faceName) {
 }
 
 export async function openJobCard(app, label = /^Turning, WO-1042/) {
-  await tapControl(app, label);
+  await app.press(label);
   await app.findByText('Submit');
 }
 
@@ -77,36 +65,36 @@ export async function renderEntryForm(plant) {
 }
 
 export async function typeDigits(app, digits) {
-  for (const digit of String(digits)) await tapControl(app, digit);
+  for (const digit of String(digits)) await app.press(digit);
 }
 
 /** `label` is 'Good', 'Rejected', 'Rework' or 'Scrap'. */
 export async function typeQuantity(app, label, quantity) {
-  await tapControl(app, new RegExp(`^${label} \\d`));
+  await app.press(new RegExp(`^${label} \\d`), 'radio');
   await typeDigits(app, quantity);
 }
 
 export async function typeRemark(app, text) {
-  await tapControl(app, 'Add a remark');
+  await app.press('Add a remark');
   await app.type('What should the supervisor know?', text);
-  await tapControl(app, 'Done');
+  await app.press('Done');
 }
 
 export async function logGoodParts(app, quantity) {
   await typeQuantity(app, 'Good', quantity);
-  await tapControl(app, 'Submit');
+  await app.press('Submit');
   await app.findByLabelText('Good 0');
 }
 
 export async function startDowntime(app, reasonLabel = 'Tool change') {
-  await tapControl(app, 'Downtime');
-  await tapControl(app, reasonLabel);
+  await app.press('Downtime');
+  await app.press(reasonLabel, 'radio');
   await app.findByText(/^Started /);
 }
 
 export async function checkOut(app) {
-  await tapControl(app, 'Check out');
-  await tapControl(app, 'Confirm');
+  await app.press('Check out');
+  await app.press('Confirm');
   await app.findByText('Tap to check in');
 }
 

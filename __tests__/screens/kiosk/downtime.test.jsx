@@ -4,7 +4,6 @@ import {
   expectStoredRecords,
   renderCheckedInKiosk,
   startDowntime,
-  tapControl,
   typeRemark,
 } from '../../../test-utils/kioskDriver.js';
 import { postTestSignals } from '../../../test-utils/testSignals.js';
@@ -17,9 +16,9 @@ async function renderRunningStop() {
 }
 
 async function requestCheckOut(app) {
-  await tapControl(app, 'Close');
-  await tapControl(app, 'Check out');
-  await tapControl(app, 'Confirm');
+  await app.press('Close');
+  await app.press('Check out');
+  await app.press('Confirm');
   await app.findByText('Is the machine still down?');
 }
 
@@ -32,7 +31,7 @@ test('downtime needs no job card', async () => {
 test('tapping another tile changes the reason of the running stop', async () => {
   const { plant, app } = await renderRunningStop();
 
-  await tapControl(app, 'Machine breakdown');
+  await app.press('Machine breakdown', 'radio');
 
   await expectStoredRecords(plant, 'downtimeEvents', [
     { reason_id: plant.reasons.breakdown.id, end_at: null },
@@ -43,7 +42,7 @@ test('a remark is saved when the stop ends', async () => {
   const { plant, app } = await renderRunningStop();
   await typeRemark(app, 'Insert chipped');
 
-  await tapControl(app, 'End downtime');
+  await app.press('End downtime');
 
   await expectStoredRecords(plant, 'downtimeEvents', [{ remarks: 'Insert chipped' }]);
 });
@@ -63,7 +62,7 @@ test('"No" to "Is the machine still down?" ends the stop at check-out', async ()
   const { plant, app } = await renderRunningStop();
   await requestCheckOut(app);
 
-  await tapControl(app, 'No, it can run');
+  await app.press('No, it can run');
 
   const [session] = await expectStoredRecords(plant, 'checkSessions', [
     { close_reason: 'operator' },
@@ -75,7 +74,7 @@ test('"Yes" to "Is the machine still down?" opens a follow-on stop with no sessi
   const { plant, app } = await renderRunningStop();
   await requestCheckOut(app);
 
-  await tapControl(app, 'Yes, still down');
+  await app.press('Yes, still down');
 
   await expectStoredRecords(plant, 'downtimeEvents', [
     { end_at: expect.any(Number) },
@@ -94,8 +93,8 @@ test.each([
   );
   await postTestSignals(plant, plant.machine.id, signals);
 
-  await tapControl(app, 'Give reason');
-  await tapControl(app, 'Machine breakdown');
+  await app.press('Give reason');
+  await app.press('Machine breakdown', 'radio');
 
   await expectStoredRecords(plant, 'downtimeEvents', [
     { source: 'signal', reason_id: plant.reasons.breakdown.id },

@@ -7,7 +7,6 @@ import {
   expectStoredRecords,
   OPERATOR_FACE,
   presentFace,
-  tapControl,
 } from '../../../test-utils/kioskDriver.js';
 import { renderKioskApp } from '../../../test-utils/renderApp.jsx';
 import { createTestDevice } from '../../../test-utils/testDevice.jsx';
@@ -27,10 +26,10 @@ test('"Not me" counts as a failed try and opens no session', async () => {
   const app = await renderKioskApp(await createEnrolledPlant());
   await presentFace(app);
 
-  await tapControl(app, 'Not me');
+  await app.press('Not me');
 
   await app.findByText('2 tries left');
-  await tapControl(app, 'Cancel');
+  await app.press('Cancel');
   expect(await app.findByText('Tap to check in')).toBeOnTheScreen();
 });
 
@@ -75,7 +74,7 @@ test('a blocked camera leads to the settings', async () => {
   app.services.camera.setPermission('blocked');
   await presentFace(app);
 
-  await tapControl(app, 'Open settings');
+  await app.press('Open settings');
 
   expect(app.services.openSettings).toHaveBeenCalledTimes(1);
 });
@@ -127,7 +126,7 @@ test('after 30 days offline the kiosk says why it has no faces', async () => {
   const app = await renderKioskApp(await createEnrolledPlant());
   await presentFace(app, null);
   await app.findByText('No face in view');
-  await tapControl(app, 'Cancel');
+  await app.press('Cancel');
 
   app.device.setOnline(false);
   app.services.clock.advance(31 * DAY_MS);

@@ -8,7 +8,6 @@ import {
   openJobCard,
   renderCheckedInKiosk,
   renderEntryForm,
-  tapControl,
   typeQuantity,
 } from '../../../test-utils/kioskDriver.js';
 import { waitUntil } from '../../../test-utils/waitUntil.js';
@@ -46,7 +45,7 @@ async function renderDraftOf42() {
 test("turning Machine off leaves the operator's own cards", async () => {
   const { app } = await renderThreeCards();
 
-  await tapControl(app, 'Machine · 1');
+  await app.press('Machine · 1', 'checkbox');
 
   await expectListedOperations(app, ['Facing']);
 });
@@ -54,7 +53,7 @@ test("turning Machine off leaves the operator's own cards", async () => {
 test('All open lists every open card of the plant', async () => {
   const { app } = await renderThreeCards();
 
-  await tapControl(app, 'All open · 3');
+  await app.press('All open · 3', 'checkbox');
 
   await expectListedOperations(app, ['Boring', 'Facing', 'Turning']);
 });
@@ -62,7 +61,7 @@ test('All open lists every open card of the plant', async () => {
 test('a search finds a card outside the filters by its product', async () => {
   const { app } = await renderThreeCards();
 
-  await tapControl(app, 'Search');
+  await app.press('Search');
   await app.type(SEARCH_LABEL, 'flange');
 
   await expectListedOperations(app, ['Boring']);
@@ -89,7 +88,7 @@ test('with 2,000 open cards, only the rows in view are mounted', async () => {
 test('opening another card pauses the first', async () => {
   const { plant, app } = await renderThreeCards();
   await openJobCard(app);
-  await tapControl(app, 'Job cards');
+  await app.press('Job cards');
 
   await openJobCard(app, /^Facing/);
 
@@ -105,9 +104,9 @@ test('"Finish card" shows the shortfall before it completes the card', async () 
   const app = await renderEntryForm(plant);
   await logGoodParts(app, 100);
 
-  await tapControl(app, 'Finish card');
+  await app.press('Finish card');
   await app.findByText('500 short of the plan');
-  await tapControl(app, 'Finish anyway');
+  await app.press('Finish anyway');
 
   await expectStoredRecords(plant, 'jobCards', [{ status: 'completed', qty_good: 100 }]);
 });
@@ -122,7 +121,7 @@ test.each([
 
   await app.findByText(`Turning, WO-1042 ${text}`);
   expect(app.getByLabelText('Submit')).toBeDisabled();
-  await tapControl(app, 'Pick a card');
+  await app.press('Pick a card');
   await openJobCard(app, /^Facing/);
   expect(app.getByLabelText('Good 42')).toBeOnTheScreen();
 });
@@ -134,7 +133,7 @@ test('a card reassigned while open says so and still takes the draft', async () 
   await updateCard({ assigned_operator_id: colleague.id });
 
   await app.findByText('Turning, WO-1042 moved to Omar Haddad');
-  await tapControl(app, 'Submit');
+  await app.press('Submit');
   await expectStoredRecords(plant, 'productionEntries', [{ good: 42 }]);
 });
 

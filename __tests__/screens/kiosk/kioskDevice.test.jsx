@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { createEnrolledPlant, presentFace, tapControl } from '../../../test-utils/kioskDriver.js';
+import { createEnrolledPlant, presentFace } from '../../../test-utils/kioskDriver.js';
 import { renderKioskApp } from '../../../test-utils/renderApp.jsx';
 import { createWorkingPlant } from '../../../test-utils/testPlant.js';
 
@@ -31,8 +31,8 @@ test("the language button sets the kiosk's language", async () => {
   const app = await renderKioskApp(await createWorkingPlant());
   await app.findByText('Tap to check in');
 
-  await tapControl(app, 'English');
-  await tapControl(app, 'Español');
+  await app.press('English');
+  await app.press('Español', 'radio');
 
   expect(await app.findByText('Toca para entrar')).toBeOnTheScreen();
 });
@@ -40,8 +40,8 @@ test("the language button sets the kiosk's language", async () => {
 test("check-out returns from the operator's language to the kiosk's", async () => {
   const app = await renderArabicOperator();
 
-  await tapControl(app, 'تسجيل الانصراف');
-  await tapControl(app, 'تأكيد');
+  await app.press('تسجيل الانصراف');
+  await app.press('تأكيد');
 
   expect(await app.findByText('Tap to check in')).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ test("check-out returns from the operator's language to the kiosk's", async () =
 test('Arabic lays the form out right to left, and its number pad left to right', async () => {
   const app = await renderArabicOperator();
 
-  await tapControl(app, /^Turning/);
+  await app.press(/^Turning/);
 
   expect(getLayoutDirection(await app.findByLabelText('إرسال'))).toBe('rtl');
   expect(getLayoutDirection(app.getByLabelText('7'))).toBe('ltr');

@@ -15,7 +15,6 @@ import {
   openJobCard,
   renderCheckedInKiosk,
   renderEntryForm,
-  tapControl,
 } from '../../../test-utils/kioskDriver.js';
 import { renderKioskApp } from '../../../test-utils/renderApp.jsx';
 import { createWorkingPlant } from '../../../test-utils/testPlant.js';
@@ -56,7 +55,7 @@ test('the banner opens the pending items in plain words', async () => {
   app.device.setOnline(false);
   await logGoodParts(app, 50);
 
-  await tapControl(app, 'Offline · 1 pending');
+  await app.press('Offline · 1 pending');
 
   expect(await app.findByText('Production entry · 50 good')).toBeOnTheScreen();
   expect(app.getByText(/Priya Nair · Turning, WO-1042$/)).toBeOnTheScreen();
@@ -71,7 +70,7 @@ test('a refused entry is listed as needing review, with its cause', async () => 
   await logGoodParts(app, 50);
 
   app.device.setOnline(true);
-  await tapControl(app, '1 to review');
+  await app.press('1 to review');
 
   expect(await app.findByText(/already finished or cancelled/)).toBeOnTheScreen();
 });
@@ -81,7 +80,7 @@ test('a call made offline says that no supervisor has seen it', async () => {
   app.device.setOnline(false);
   await app.findByText('Offline');
 
-  await tapControl(app, 'Call supervisor');
+  await app.press('Call supervisor');
 
   expect(await app.findByLabelText('Call waiting')).toBeOnTheScreen();
 });
@@ -94,7 +93,7 @@ test('a revoked kiosk says so and leads to the pairing screen', async () => {
   await plant.updateRecord('kiosks', app.account.uid, { active: false });
 
   await app.findByText('This tablet is no longer paired');
-  await tapControl(app, 'Pair again');
+  await app.press('Pair again');
   expect(await app.findByLabelText('Pairing code')).toBeOnTheScreen();
 });
 
@@ -115,7 +114,7 @@ test('a full outbox has a screen, past which the operator can still check out', 
   enqueueCalls(app, OUTBOX_CAPACITY);
 
   await app.findByText('This tablet is full');
-  await tapControl(app, 'Continue to check out');
+  await app.press('Continue to check out');
   await checkOut(app);
   expect(app.getByText('You are checked out. Thank you, Priya.')).toBeOnTheScreen();
 });
@@ -126,7 +125,7 @@ test('a tablet that boots in the year 2000 warns, and stores no record in 2000',
   firstRun.services.clock.set(Date.UTC(2000, 0, 1));
 
   const app = await firstRun.restart();
-  await tapControl(app, 'Keep working');
+  await app.press('Keep working');
   await checkInByFace(app);
   await openJobCard(app);
   await logGoodParts(app, 5);

@@ -6,7 +6,6 @@ import {
   expectStoredRecords,
   logGoodParts,
   renderEntryForm,
-  tapControl,
   typeDigits,
   typeQuantity,
   typeRemark,
@@ -34,8 +33,8 @@ test("the toast shows the card's updated total", async () => {
 });
 
 test('a stepper never goes below 0', async () => {
-  await tapControl(app, 'Good: one less');
-  await tapControl(app, 'Good: one more');
+  await app.press('Good: one less');
+  await app.press('Good: one more');
 
   expect(await app.findByLabelText('Good 1')).toBeOnTheScreen();
 });
@@ -57,16 +56,16 @@ test('the pad refuses 100000 and says why', async () => {
 test('the delete key removes the last digit', async () => {
   await typeDigits(app, 123);
 
-  await tapControl(app, 'Delete last digit');
+  await app.press('Delete last digit');
 
   expect(await app.findByLabelText('Good 12')).toBeOnTheScreen();
 });
 
 test('a lost batch is saved with no good parts', async () => {
   await typeQuantity(app, 'Scrap', 2);
-  await tapControl(app, 'Out of tolerance');
+  await app.press('Out of tolerance', 'radio');
 
-  await tapControl(app, 'Submit');
+  await app.press('Submit');
 
   await expectStoredRecords(plant, 'productionEntries', [{ good: 0, scrap: 2 }]);
 });
@@ -76,10 +75,10 @@ test('each kind of defect is asked for its own reason in turn', async () => {
   await typeQuantity(app, 'Rework', 2);
   await typeQuantity(app, 'Scrap', 3);
 
-  await tapControl(app, 'Out of tolerance');
-  await tapControl(app, 'Surface defect');
-  await tapControl(app, 'Burrs');
-  await tapControl(app, 'Submit');
+  await app.press('Out of tolerance', 'radio');
+  await app.press('Surface defect', 'radio');
+  await app.press('Burrs', 'radio');
+  await app.press('Submit');
 
   const { reject, rework, scrap } = plant.reasons;
   await expectStoredRecords(plant, 'productionEntries', [
@@ -94,17 +93,17 @@ test('one of 30 reasons can be found by a search', async () => {
     ),
   );
   await typeQuantity(app, 'Scrap', 2);
-  await tapControl(app, 'All 30');
+  await app.press('All 30');
 
   await app.type('Search', '27');
   fireEvent.press(app.getAllByLabelText('Fault 27').at(-1));
-  await tapControl(app, 'Submit');
+  await app.press('Submit');
 
   await expectStoredRecords(plant, 'productionEntries', [{ reason_ids: [reasons[27].id] }]);
 });
 
 test('the remark editor takes at most 250 characters', async () => {
-  await tapControl(app, 'Add a remark');
+  await app.press('Add a remark');
 
   const input = await app.findByLabelText('What should the supervisor know?');
   expect(input).toHaveProp('maxLength', 250);
@@ -134,18 +133,18 @@ test('two rapid taps on Submit save one entry', async () => {
 describe('a quantity far beyond the cycle time', () => {
   beforeEach(async () => {
     await typeDigits(app, 500);
-    await tapControl(app, 'Submit');
+    await app.press('Submit');
     await app.findByText('Is 500 good right?');
   });
 
   test('stays in the form after "Change it"', async () => {
-    await tapControl(app, 'Change it');
+    await app.press('Change it');
 
     expect(await app.findByLabelText('Good 500')).toBeOnTheScreen();
   });
 
   test('is saved after a confirmation', async () => {
-    await tapControl(app, 'Yes, it’s right');
+    await app.press('Yes, it’s right');
 
     await expectStoredRecords(plant, 'productionEntries', [{ good: 500 }]);
   });
@@ -154,7 +153,7 @@ describe('a quantity far beyond the cycle time', () => {
 test('Undo voids the last entry and keeps it in the audit trail', async () => {
   await logGoodParts(app, 50);
 
-  await tapControl(app, /^Undo · /);
+  await app.press(/^Undo · /);
 
   await app.findByLabelText('0 of 600 done');
   await expectStoredRecords(plant, 'productionEntries', [{ good: 50, status: 'voided' }]);
@@ -162,10 +161,10 @@ test('Undo voids the last entry and keeps it in the audit trail', async () => {
 
 test('Undo takes back a repeated entry and leaves the first', async () => {
   await logGoodParts(app, 48);
-  await tapControl(app, 'Log 48 good again');
+  await app.press('Log 48 good again');
   await app.findByLabelText('96 of 600 done');
 
-  await tapControl(app, /^Undo · /);
+  await app.press(/^Undo · /);
 
   await expectStoredRecords(plant, 'productionEntries', [
     { good: 48, status: 'valid' },
@@ -186,7 +185,7 @@ test('a failed disk write is reported and keeps the input', async () => {
   await typeDigits(app, 50);
   jest.spyOn(app.services.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
 
-  await tapControl(app, 'Submit');
+  await app.press('Submit');
 
   await app.findByText('That wasn’t saved');
   expect(app.getByLabelText('Good 50')).toBeOnTheScreen();

@@ -12,7 +12,6 @@ import {
   presentFace,
   renderEntryForm,
   startDowntime,
-  tapControl,
   typeQuantity,
   typeRemark,
 } from '../../../test-utils/kioskDriver.js';
@@ -75,7 +74,7 @@ test('the same face resumes a running stop with its remark', async () => {
   const app = await renderEntryForm(await createEnrolledPlant());
   await startDowntime(app);
   await typeRemark(app, 'Insert chipped');
-  await tapControl(app, 'Close');
+  await app.press('Close');
   await app.findByText('All saved');
   await passInactivityTimeout(app);
 
@@ -86,13 +85,13 @@ test('the same face resumes a running stop with its remark', async () => {
 
 test('the same face resumes the screen that was open', async () => {
   const app = await renderEntryForm(await createEnrolledPlant());
-  await tapControl(app, 'Check out');
+  await app.press('Check out');
   await app.findByText('Ready to check out, Priya?');
   await passInactivityTimeout(app);
 
   await presentFace(app);
 
-  await tapControl(app, 'Keep working');
+  await app.press('Keep working');
   expect(await app.findByText('Submit')).toBeOnTheScreen();
 });
 
@@ -103,7 +102,7 @@ test('another operator takes over after confirming the handover', async () => {
   await presentFace(app, COLLEAGUE_FACE);
   await app.findByText('Priya Nair is still checked in');
 
-  await tapControl(app, 'Check out and take over');
+  await app.press('Check out and take over');
 
   await expectStoredRecords(plant, 'checkSessions', [
     { operator_id: plant.operator.id, close_reason: 'handover' },
@@ -119,7 +118,7 @@ test('an operator checked in elsewhere is told where, and can move', async () =>
   await presentFace(app);
   await app.findByText('You are checked in on PRS-01');
 
-  await tapControl(app, 'Move here');
+  await app.press('Move here');
 
   await expectStoredRecords(plant, 'checkSessions', [
     { machine_id: press.id, close_reason: 'machine_transfer' },
@@ -175,7 +174,7 @@ test("Check-out sums the session's quantities", async () => {
   await logGoodParts(app, 50);
   await logGoodParts(app, 12);
 
-  await tapControl(app, 'Check out');
+  await app.press('Check out');
 
   await app.findByText('Turning, WO-1042 will pause at 62 of 600.');
   expect(app.getByLabelText('Good 62')).toBeOnTheScreen();
@@ -185,7 +184,7 @@ test('Check-out warns about quantities that were not submitted', async () => {
   const app = await renderEntryForm(await createEnrolledPlant());
   await typeQuantity(app, 'Good', 7);
 
-  await tapControl(app, 'Check out');
+  await app.press('Check out');
 
   await app.findByText('Ready to check out, Priya?');
   expect(app.getByText('Not submitted: 7 good')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@shiftmark/domain';
-import { within } from '@testing-library/react-native';
+import { fireEvent, within } from '@testing-library/react-native';
 import {
   addApprover,
   APPROVAL_PIN,
@@ -9,7 +9,6 @@ import {
   presentFace,
   renderCheckedInKiosk,
   renderEntryForm,
-  tapControl,
   typeDigits,
   typeQuantity,
 } from '../../../test-utils/kioskDriver.js';
@@ -25,8 +24,8 @@ async function renderPlannedHundred() {
 
 async function requestOverride(app) {
   await presentFace(app, null);
-  await tapControl(app, 'Supervisor check-in');
-  await tapControl(app, /^Priya Nair/);
+  await app.press('Supervisor check-in');
+  await app.press(/^Priya Nair/);
 }
 
 test('an override works offline and records its approver', async () => {
@@ -96,9 +95,11 @@ test('with 100 planned, 80 and 30 are accepted and 1 more needs approval', async
   await logGoodParts(app, 30);
 
   await typeQuantity(app, 'Good', 1);
-  await tapControl(app, 'Submit');
-  const dialog = await app.findByLabelText('A supervisor must approve this');
-  await typeDigits(within(dialog), APPROVAL_PIN);
+  await app.press('Submit');
+  await app.findByText('Type your approval PIN');
+  // The entry form behind the dialog has a number pad too.
+  const dialog = within(app.getByLabelText('A supervisor must approve this'));
+  for (const digit of APPROVAL_PIN) fireEvent.press(dialog.getByLabelText(digit));
 
   await expectStoredRecords(plant, 'productionEntries', [
     { good: 80, approved_by: null },
@@ -110,9 +111,9 @@ test('with 100 planned, 80 and 30 are accepted and 1 more needs approval', async
 test('cancelling an approval keeps the quantity', async () => {
   const { app } = await renderPlannedHundred();
   await typeQuantity(app, 'Good', 111);
-  await tapControl(app, 'Submit');
+  await app.press('Submit');
 
-  await tapControl(app, 'Cancel');
+  await app.press('Cancel');
 
   expect(await app.findByLabelText('Good 111')).toBeOnTheScreen();
 });
@@ -121,7 +122,7 @@ test('"Call supervisor" raises an alert while working', async () => {
   const plant = await createEnrolledPlant();
   const app = await renderCheckedInKiosk(plant);
 
-  await tapControl(app, 'Call supervisor');
+  await app.press('Call supervisor');
 
   await app.findByLabelText('Supervisor called');
   await expectStoredRecords(plant, 'kioskEvents', [

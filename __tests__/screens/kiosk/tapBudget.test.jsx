@@ -6,7 +6,6 @@ import {
   logGoodParts,
   renderEntryForm,
   startDowntime,
-  tapControl,
 } from '../../../test-utils/kioskDriver.js';
 import { renderKioskApp } from '../../../test-utils/renderApp.jsx';
 import { postTestSignals } from '../../../test-utils/testSignals.js';
@@ -31,7 +30,7 @@ test('logging the last good quantity again takes 1 tap', async () => {
   const app = await renderEntryForm(plant);
   await logGoodParts(app, 48);
 
-  expect(await countTaps(app, () => tapControl(app, 'Log 48 good again'))).toBe(1);
+  expect(await countTaps(app, () => app.press('Log 48 good again'))).toBe(1);
   await expectStoredRecords(plant, 'productionEntries', [{ good: 48 }, { good: 48 }]);
 });
 
@@ -45,8 +44,8 @@ test("taking the machine's count takes 2 taps", async () => {
   await postCount(504, Date.now());
 
   const tapCount = await countTaps(app, async () => {
-    await tapControl(app, 'Machine counted 4');
-    await tapControl(app, 'Submit');
+    await app.press('Machine counted 4');
+    await app.press('Submit');
   });
 
   expect(tapCount).toBe(2);
@@ -65,8 +64,8 @@ test('ending downtime takes 1 tap, also with the sheet closed', async () => {
   const plant = await createEnrolledPlant();
   const app = await renderEntryForm(plant);
   await startDowntime(app);
-  await tapControl(app, 'Close');
+  await app.press('Close');
 
-  expect(await countTaps(app, () => tapControl(app, 'End downtime'))).toBe(1);
+  expect(await countTaps(app, () => app.press('End downtime'))).toBe(1);
   await expectStoredRecords(plant, 'downtimeEvents', [{ end_at: expect.any(Number) }]);
 });
