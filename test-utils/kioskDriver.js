@@ -31,8 +31,8 @@ export async function addApprover(plant) {
   return supervisor;
 }
 
-/** Presses the button or choice with this accessible `name`, once it is enabled. */
-export const tapControl = (app, name) => app.press(name, /^(button|radio|checkbox)$/);
+/** Presses the button, choice or tab with this accessible `name`, once it is enabled. */
+export const tapControl = (app, name) => app.press(name, /^(button|radio|checkbox|tab)$/);
 
 export async function presentFace(app, faceName = OPERATOR_FACE, options) {
   app.services.camera.showFace(faceName, options);
