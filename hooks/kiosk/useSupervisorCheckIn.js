@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectActiveOperators } from '../../redux/kiosk/index.js';
 import { filterBySearch } from '../../utils/textSearch.js';
@@ -19,7 +20,12 @@ export function useSupervisorCheckIn({ onAbort }) {
     searchText,
     setSearchText,
     selectedOperator,
-    setSelectedOperator,
+    selectOperator(operator) {
+      // The search field's keyboard would cover the PIN pad.
+      Keyboard.dismiss();
+      setSelectedOperator(operator);
+    },
+    cancelApproval: () => setSelectedOperator(null),
     sessionStart,
     approveCheckIn(approver) {
       setSelectedOperator(null);

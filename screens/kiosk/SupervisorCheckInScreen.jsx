@@ -20,7 +20,7 @@ export function SupervisorCheckInScreen({ navigation }) {
   const isPortrait = useIsPortrait();
   const returnToIdle = () => navigation.popTo(KIOSK_ROUTES.idle);
   const checkIn = useSupervisorCheckIn({ onAbort: returnToIdle });
-  const { operators, searchText, selectedOperator, setSelectedOperator } = checkIn;
+  const { operators, searchText, selectedOperator } = checkIn;
 
   const heading = (
     <>
@@ -36,7 +36,7 @@ export function SupervisorCheckInScreen({ navigation }) {
         leading={<InitialsAvatar name={operator.full_name} />}
         title={operator.full_name}
         subtitle={t('supervisorCheckIn.badge', { badge: operator.badge_no })}
-        onPress={() => setSelectedOperator(operator)}
+        onPress={() => checkIn.selectOperator(operator)}
       />
     </RowGroup>
   );
@@ -70,7 +70,7 @@ export function SupervisorCheckInScreen({ navigation }) {
           title={t('supervisorCheckIn.approvalTitle', { name: selectedOperator.full_name })}
           message={t('supervisorCheckIn.approvalMessage')}
           onApprove={checkIn.approveCheckIn}
-          onCancel={() => setSelectedOperator(null)}
+          onCancel={checkIn.cancelApproval}
         />
       )}
       <SessionConflictDialog sessionStart={checkIn.sessionStart} />

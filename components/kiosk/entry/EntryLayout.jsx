@@ -6,7 +6,12 @@ import { useIsPortrait } from '../../../hooks/kiosk/useIsPortrait.js';
 export function EntryLayout({ fields, pad }) {
   const isPortrait = useIsPortrait();
   const styles = useThemedStyles(createStyles);
-  const scrollProps = { alwaysBounceVertical: false, contentContainerStyle: styles.content };
+  const scrollProps = {
+    alwaysBounceVertical: false,
+    // Otherwise a tap in the remark editor or the reason search would only close the keyboard.
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: styles.content,
+  };
 
   if (isPortrait) {
     return (
