@@ -4,7 +4,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { callFunction } from '../../../services/api/callFunction.js';
 import { createRollupUpdateQuery } from '../../../services/api/queries/performanceQueries.js';
 import { useServices } from '../../common/useServices.js';
-import { getFetchStatus, getOfflineRetryInterval } from '../fetchStates.js';
+import { getFetchStatus } from '../fetchStates.js';
 import { useLiveQuery } from '../useLiveQuery.js';
 import { usePlantData } from '../usePlantData.js';
 import { useStaffUser } from '../useStaffUser.js';
@@ -34,17 +34,16 @@ function getMinRefreshMs({ fromDate, toDate, filters }, machineCount) {
 
 /**
  * Fetches the report of `request`: `{ fromDate, toDate, groupBy, filters }`. While its screen is
- * focused, it is retried after a connection error, and a live report refreshes after the rollups
- * change and as open records age. With `keepsPrevious`, the last report stays as a placeholder
- * while another request loads.
+ * focused, a live report refreshes after the rollups change, and as open records age. With
+ * `keepsPrevious`, the last report stays as a placeholder while another request loads.
  */
 export function useReportQuery(request, { isLive = true, keepsPrevious = false } = {}) {
   const { firebase } = useServices();
   const { plant_id: plantId } = useStaffUser();
   const { machines } = usePlantData();
-  const isFocused = useIsFocused();
+  const isAutoRefreshing = useIsFocused() && isLive;
   const updates = useLiveQuery(
-    isFocused && isLive ? createRollupUpdateQuery(request.filters.machine_id) : null,
+    isAutoRefreshing ? createRollupUpdateQuery(request.filters.machine_id) : null,
   );
 
   function getRefreshMs({ state }) {
@@ -52,9 +51,6 @@ export function useReportQuery(request, { isLive = true, keepsPrevious = false }
     const isOutdated = updates.records[0]?.updated_at >= state.data?.computed_at;
     return isOutdated ? minRefreshMs : Math.max(minRefreshMs, MINUTE_MS);
   }
-
-  const getRefetchInterval = (query) =>
-    getOfflineRetryInterval(query) || (isLive && getRefreshMs(query));
 
   const data = toRequestData(request);
   const query = useQuery({
@@ -64,7 +60,7 @@ export function useReportQuery(request, { isLive = true, keepsPrevious = false }
       request,
     }),
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
-    refetchInterval: isFocused && getRefetchInterval,
+    refetchInterval: isAutoRefreshing && getRefreshMs,
     staleTime: MINUTE_MS,
   });
 
