@@ -1,7 +1,11 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
+// Packages that publish only ES modules, which Jest cannot load as they are.
+const ES_MODULE_PACKAGES = ['p-limit', 'p-timeout', 'yocto-queue'];
+
 // Packages that publish JSX or ES modules for React Native.
 const TRANSFORMED_PACKAGES = [
+  ...ES_MODULE_PACKAGES,
   'react-native',
   '@react-native',
   'expo',
@@ -32,6 +36,7 @@ const nodeProject = {
       },
     ],
   },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
   setupFilesAfterEnv: ['<rootDir>/test-utils/environment/runCleanups.js'],
 };
 

@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 /** The wait before each frame. It lets exposure settle, and lets the person read a hint. */
 const FRAME_INTERVAL_MS = 350;
 const MAX_CONSECUTIVE_CAMERA_ERRORS = 3;
@@ -7,12 +9,7 @@ const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durat
 
 /** Resolves to the frame, or to null when the camera fails or does not answer in time. */
 function tryCaptureFrame(captureFrame) {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), CAMERA_TIMEOUT_MS);
-    captureFrame()
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
+  return pTimeout(captureFrame(), { milliseconds: CAMERA_TIMEOUT_MS }).catch(() => null);
 }
 
 /**

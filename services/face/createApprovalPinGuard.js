@@ -4,13 +4,13 @@ import {
   resolvePinFailures,
   verifyApprovalPin,
 } from '@shiftmark/domain';
-import { createSerialQueue } from './createSerialQueue.js';
+import pLimit from 'p-limit';
 
 const FAILURES_KEY = 'approval-pin.failures';
 
 /** Verifies approval PINs offline. Wrong tries count for the whole device, across restarts. */
 export function createApprovalPinGuard({ secureStorage, clock }) {
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
 
   async function writeFailures(failures) {
     await secureStorage.setItem(FAILURES_KEY, JSON.stringify(failures));

@@ -1,5 +1,5 @@
 import { DAY_MS, decodeTemplates, FACE_MODEL_ID, HOUR_MS, SECOND_MS } from '@shiftmark/domain';
-import { createSerialQueue } from './createSerialQueue.js';
+import pLimit from 'p-limit';
 import {
   eraseCredentialCache,
   readCredentialCache,
@@ -25,7 +25,7 @@ function createReadySnapshot({ model_id: modelId, templates, approvers }) {
  */
 export function createCredentialStore({ kioskUid, source, secureStorage, clock }) {
   const listeners = new Set();
-  const enqueueStorageTask = createSerialQueue();
+  const enqueueStorageTask = pLimit(1);
   let snapshot = createEmptySnapshot('loading');
   let credentials = null;
   let lastContactAt = null;

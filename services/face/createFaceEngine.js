@@ -1,4 +1,4 @@
-import { createSerialQueue } from './createSerialQueue.js';
+import pLimit from 'p-limit';
 import { decodeJpeg } from './decodeJpeg.js';
 import { detectCentralFace } from './faceDetector.js';
 import { alignFace, embedFace } from './faceEmbedder.js';
@@ -27,7 +27,7 @@ async function analyzeImage(models, image) {
  */
 export function createFaceEngine(loadModel) {
   // A TFLite interpreter is not reentrant.
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   let models = null;
 
   async function loadModels() {

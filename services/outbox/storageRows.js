@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../face/createSerialQueue.js';
+import pLimit from 'p-limit';
 
 const READ_ATTEMPT_COUNT = 3;
 const REWRITE_DELAY_MS = 5000;
@@ -58,7 +58,7 @@ export function parseRow(text) {
  * It removes only rows that it was told about or has written, so an unread row is never lost.
  */
 export function createRowWriter(storage, isEqual = Object.is) {
-  const enqueueWrite = createSerialQueue();
+  const enqueueWrite = pLimit(1);
   let storedRows = new Map();
   let latestRows = null;
   let rewriteTimer;
