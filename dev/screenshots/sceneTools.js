@@ -9,6 +9,12 @@ export const WINDOW_SIZES = {
   smallPhone: { width: 360, height: 640 },
 };
 
+/** Options of `capture` for a single picture of a staff screen. */
+export const LIGHT_PHONE = { sizes: ['phone'], schemes: ['light'] };
+export const LIGHT_SMALL_PHONE = { sizes: ['smallPhone'], schemes: ['light'] };
+export const ARABIC_PHONE = { ...LIGHT_PHONE, language: 'ar' };
+export const SPANISH_PHONE = { ...LIGHT_SMALL_PHONE, language: 'es' };
+
 const KIOSK_SIZE_NAMES = ['tablet', 'smallTablet'];
 const STAFF_SIZE_NAMES = ['phone', 'smallPhone'];
 const LAYOUT_DELAY_MS = 350;

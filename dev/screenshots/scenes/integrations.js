@@ -3,10 +3,7 @@ import { createCsv, createJobCardCsv, readFixture } from '../../../test-utils/im
 import { createStaffAccount } from '../../../test-utils/testAccounts.js';
 import { createTestPlant } from '../../../test-utils/testPlant.js';
 import { postTestSignals } from '../../../test-utils/testSignals.js';
-import { clickControl, waitForText } from '../sceneTools.js';
-
-const ARABIC = { language: 'ar', sizes: ['phone'], schemes: ['light'] };
-const SPANISH = { language: 'es', sizes: ['smallPhone'], schemes: ['light'] };
+import { ARABIC_PHONE, clickControl, SPANISH_PHONE, waitForText } from '../sceneTools.js';
 
 const WEEKLY_PLAN = createCsv(
   'Work order;Product;Operation;Step;Machine;Planned quantity;Due date;Status',
@@ -45,7 +42,7 @@ export const scenes = {
   async importPreview({ openApp, capture }) {
     const page = await openImport(openApp, 'Job cards');
     await capture(page, 'import-start');
-    await capture(page, 'import-start', ARABIC);
+    await capture(page, 'import-start', ARABIC_PHONE);
     await chooseFile(page, 'Choose a file', 'Job Card.csv', readFixture('job-cards-erpnext.csv'));
     await clickControl(page, 'Import 3 rows');
     await clickControl(page, 'Done');
@@ -54,8 +51,8 @@ export const scenes = {
     await chooseFile(page, 'Choose a file', 'Production plan week 3.csv', WEEKLY_PLAN);
     await waitForText(page, 'no such machine');
     await capture(page, 'import-preview', { sizes: ['phone', 'smallPhone', 'portraitTablet'] });
-    await capture(page, 'import-preview', ARABIC);
-    await capture(page, 'import-preview', SPANISH);
+    await capture(page, 'import-preview', ARABIC_PHONE);
+    await capture(page, 'import-preview', SPANISH_PHONE);
     await clickControl(page, /^Columns/);
     await capture(page, 'import-mapping');
     await clickControl(page, /^Import \d rows/);
@@ -101,7 +98,7 @@ export const scenes = {
     await clickControl(page, 'Create key');
     await waitForText(page, 'Copy the key now');
     await capture(page, 'signals-new-key');
-    await capture(page, 'signals-new-key', ARABIC);
+    await capture(page, 'signals-new-key', ARABIC_PHONE);
 
     await postTestSignals(plant, machine.id, [
       { state: 'run', partCount: 0, ts: Date.now() - 400 * MINUTE_MS },

@@ -4,9 +4,8 @@ import { runWithoutTriggers } from '../../../scripts/lib/emulators.js';
 import { buildEntry, buildSession } from '../../../test-utils/performanceRecords.js';
 import { createStaffAccount } from '../../../test-utils/testAccounts.js';
 import { createWorkingPlant } from '../../../test-utils/testPlant.js';
-import { clickControl, waitForText } from '../sceneTools.js';
+import { clickControl, LIGHT_PHONE, waitForText } from '../sceneTools.js';
 
-const ONE_SHOT = { sizes: ['phone'], schemes: ['light'] };
 const CALLABLE_URL = /\/performance$/;
 
 async function openPerformance(openApp, account, beforeLoad) {
@@ -67,36 +66,36 @@ export const scenes = {
     }
     await scrollTo(page, 'By machine');
     await capture(page, 'table');
-    await capture(page, 'table', { ...ONE_SHOT, sizes: ['smallPhone'], language: 'es' });
-    await capture(page, 'table', { ...ONE_SHOT, language: 'ar' });
+    await capture(page, 'table', { ...LIGHT_PHONE, sizes: ['smallPhone'], language: 'es' });
+    await capture(page, 'table', { ...LIGHT_PHONE, language: 'ar' });
     await scrollTo(page, 'OEE by day');
     await capture(page, 'trend', { sizes: ['phone'] });
-    await capture(page, 'trend', { ...ONE_SHOT, language: 'ar' });
+    await capture(page, 'trend', { ...LIGHT_PHONE, language: 'ar' });
     await scrollTo(page, 'Where the time went');
     await capture(page, 'pareto', { sizes: ['phone'] });
     await clickControl(page, '30 days', 'tab');
     await clickControl(page, 'By operator', 'tab');
     await waitForReport(page);
-    await capture(page, 'month-by-operator', { ...ONE_SHOT, sizes: ['portraitTablet'] });
+    await capture(page, 'month-by-operator', { ...LIGHT_PHONE, sizes: ['portraitTablet'] });
     await clickControl(page, 'Shift', 'tab');
     await waitForReport(page);
-    await capture(page, 'shift', ONE_SHOT);
+    await capture(page, 'shift', LIGHT_PHONE);
   },
 
   async sheets({ openApp, capture, getDemoPlant }) {
     const page = await openPerformance(openApp, (await getDemoPlant()).accounts.manager);
     await clickControl(page, 'How this is calculated');
     await capture(page, 'formula', { sizes: ['phone'] });
-    await capture(page, 'formula', { ...ONE_SHOT, language: 'ar' });
+    await capture(page, 'formula', { ...LIGHT_PHONE, language: 'ar' });
     await clickControl(page, 'Close');
     await clickControl(page, 'Export as CSV');
-    await capture(page, 'export', ONE_SHOT);
+    await capture(page, 'export', LIGHT_PHONE);
     await clickControl(page, 'Close');
     await clickControl(page, 'Custom', 'tab');
-    await capture(page, 'period', ONE_SHOT);
+    await capture(page, 'period', LIGHT_PHONE);
     await clickControl(page, 'Close');
     await clickControl(page, /^Filter, Shift/);
-    await capture(page, 'filter', ONE_SHOT);
+    await capture(page, 'filter', LIGHT_PHONE);
     await clickControl(page, 'Morning', 'radio');
     await waitForReport(page);
     await clickControl(page, /^[A-Z]+-\d+, OEE/);
@@ -115,7 +114,7 @@ export const scenes = {
     await scrollTo(page, 'By operator');
     await capture(page, 'long-names', { schemes: ['light'] });
     await scrollTo(page, 'Where the time went');
-    await capture(page, 'long-reasons', ONE_SHOT);
+    await capture(page, 'long-reasons', LIGHT_PHONE);
   },
 
   async refreshFailed({ openApp, capture }) {
@@ -136,12 +135,12 @@ export const scenes = {
 
     await page.route(CALLABLE_URL, () => {});
     await clickControl(page, 'Today', 'tab');
-    await capture(page, 'loading', ONE_SHOT);
+    await capture(page, 'loading', LIGHT_PHONE);
 
     await page.route(CALLABLE_URL, (route) => route.abort());
     await clickControl(page, '30 days', 'tab');
     await waitForText(page, 'No connection');
-    await capture(page, 'offline', ONE_SHOT);
+    await capture(page, 'offline', LIGHT_PHONE);
 
     await page.unrouteAll();
     await page.route(CALLABLE_URL, (route) =>
@@ -149,6 +148,6 @@ export const scenes = {
     );
     await clickControl(page, 'Try again');
     await waitForText(page, 'This didn’t load');
-    await capture(page, 'error', ONE_SHOT);
+    await capture(page, 'error', LIGHT_PHONE);
   },
 };

@@ -2,11 +2,14 @@ import { HOUR_MS, PAIRING_CODE_LIFETIME_MS } from '@shiftmark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createKioskAccount, createStaffAccount } from '../../../test-utils/testAccounts.js';
 import { createTestPlant, createWorkingPlant } from '../../../test-utils/testPlant.js';
-import { clickControl, waitForText } from '../sceneTools.js';
+import {
+  ARABIC_PHONE,
+  clickControl,
+  LIGHT_PHONE,
+  SPANISH_PHONE,
+  waitForText,
+} from '../sceneTools.js';
 
-const LIGHT_PHONE = { sizes: ['phone'], schemes: ['light'] };
-const ARABIC_PHONE = { ...LIGHT_PHONE, language: 'ar' };
-const SPANISH_PHONE = { sizes: ['smallPhone'], schemes: ['light'], language: 'es' };
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villalobos de la Cruz';
 
 // Each list, the row that opens its form, and a text that shows the form has loaded.
