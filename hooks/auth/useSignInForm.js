@@ -1,4 +1,5 @@
 import { emailAddress, REQUIRED_MESSAGE } from '@shiftmark/domain';
+import pTimeout from 'p-timeout';
 import { object, string } from 'yup';
 import { SIGN_IN_TIMEOUT_MS } from '../../constants/timeouts.js';
 import { signInStaff } from '../../services/api/authentication.js';
@@ -23,16 +24,13 @@ export function useSignInForm() {
   const { firebase } = useServices();
 
   async function submit(credentials) {
-    let timer;
-    const timeout = new Promise((_resolve, reject) => {
-      timer = setTimeout(() => reject(createUserError('auth:signIn.slow')), SIGN_IN_TIMEOUT_MS);
-    });
     try {
-      await Promise.race([signInStaff(firebase, credentials), timeout]);
+      await pTimeout(signInStaff(firebase, credentials), {
+        milliseconds: SIGN_IN_TIMEOUT_MS,
+        message: createUserError('auth:signIn.slow'),
+      });
     } catch (error) {
       throw REFUSAL_CODES.includes(error.code) ? createUserError('auth:signIn.refused') : error;
-    } finally {
-      clearTimeout(timer);
     }
   }
 
