@@ -4,7 +4,7 @@ import { usePlantData } from '../../hooks/staff/usePlantData.js';
 import { SETUP_ROUTES } from '../../navigation/routes/setupRoutes.js';
 import { getJobCardTitle, joinTextParts } from '../../utils/textParts.js';
 import { ListRow } from '../common/ListRow.jsx';
-import { getJobCardPill } from './jobCardPill.js';
+import { getJobCardPill } from '../common/jobCardPill.js';
 
 /** `showsWorkOrder` is false in a work order's own list, where the step leads the title. */
 export function JobCardRow({ jobCard, showsWorkOrder = true }) {

@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText.jsx';
 import { Card } from '../common/Card.jsx';
 import { ProgressBar } from '../common/ProgressBar.jsx';
 import { TonePill } from '../common/TonePill.jsx';
-import { getJobCardPill } from './jobCardPill.js';
+import { getJobCardPill } from '../common/jobCardPill.js';
 
 export function JobCardSummary({ jobCard }) {
   const { t } = useTranslation('setup');

@@ -6,7 +6,7 @@ import { useTheme } from '../../../hooks/common/useTheme.js';
 import { useJobCardTitle } from '../../../hooks/staff/records/useJobCardTitle.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
 import { getOriginalQuantities } from '../../../utils/floor/revisionHistory.js';
-import { joinTextParts } from '../../../utils/textParts.js';
+import { joinTextParts, TEXT_PART_SEPARATOR } from '../../../utils/textParts.js';
 import { resolveColor } from '../../common/AppText.jsx';
 import { QUANTITY_COLORS } from './QuantityFigures.jsx';
 import { RecordRow } from './RecordRow.jsx';
@@ -40,7 +40,7 @@ export function EntryRow({ record: entry }) {
       title={texts.getQuantitiesText(entry)}
       titleContent={texts.listQuantityTexts(entry).map(({ field, text }, index) => (
         <Fragment key={field}>
-          {index > 0 && ' · '}
+          {index > 0 && TEXT_PART_SEPARATOR}
           <Text style={{ color: resolveColor(theme, QUANTITY_COLORS[field]) }}>{text}</Text>
         </Fragment>
       ))}

@@ -1,6 +1,7 @@
 import { QUANTITY_FIELDS } from '@shiftmark/domain';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card.jsx';
+import { getJobCardPill } from '../../../components/common/jobCardPill.js';
 import { ProgressBar } from '../../../components/common/ProgressBar.jsx';
 import { TonePill } from '../../../components/common/TonePill.jsx';
 import { QuantityFigures } from '../../../components/staff/records/QuantityFigures.jsx';
@@ -11,16 +12,8 @@ import { useFormatters } from '../../../hooks/common/useFormatters.js';
 import { useRecordTexts } from '../../../hooks/staff/records/useRecordTexts.js';
 import { getJobCardTitle } from '../../../utils/textParts.js';
 
-const STATUS_TONES = {
-  pending: 'neutral',
-  active: 'running',
-  paused: 'idle',
-  completed: 'brand',
-  cancelled: 'down',
-};
-
-function JobCardSummary({ jobCard }) {
-  const { t } = useTranslation('floor');
+function JobCardProgress({ jobCard }) {
+  const { t } = useTranslation();
   const quantities = Object.fromEntries(
     QUANTITY_FIELDS.map((field) => [field, jobCard[`qty_${field}`]]),
   );
@@ -29,12 +22,7 @@ function JobCardSummary({ jobCard }) {
       <RecordHeading
         title={getJobCardTitle(jobCard)}
         subtitle={jobCard.product}
-        trailing={
-          <TonePill
-            tone={STATUS_TONES[jobCard.status]}
-            label={t(`jobCards.statuses.${jobCard.status}`)}
-          />
-        }
+        trailing={<TonePill {...getJobCardPill(t, jobCard)} />}
       />
       <ProgressBar ratio={jobCard.qty_good / jobCard.qty_planned} />
       <QuantityFigures quantities={quantities} />
@@ -56,7 +44,7 @@ function JobCardDetail({ title, jobCard }) {
       title={title}
       collection="jobCards"
       record={jobCard}
-      summary={<JobCardSummary jobCard={jobCard} />}
+      summary={<JobCardProgress jobCard={jobCard} />}
       facts={[
         {
           label: t('fields.progress'),

@@ -8,5 +8,5 @@ const STATUS_STYLES = {
 
 /** Returns the `TonePill` props of a job card's status. */
 export function getJobCardPill(t, { status }) {
-  return { label: t(`setup:jobCards.status.${status}`), ...STATUS_STYLES[status] };
+  return { label: t(`common:jobCardStatuses.${status}`), ...STATUS_STYLES[status] };
 }
