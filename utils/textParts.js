@@ -2,8 +2,15 @@ export const TEXT_PART_SEPARATOR = ' · ';
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
 
-/** Wraps `text` in Unicode isolates, so that its digits do not join a neighbour in another script. */
-const isolateText = (text) => `\u2068${text}\u2069`;
+const ISOLATE_START = '\u2068';
+const ISOLATE_END = '\u2069';
+
+/**
+ * Wraps `text` in Unicode isolates, so that its digits do not join a neighbour in another script.
+ * Parts that are already isolated stay as they are: an isolate of isolates runs left to right.
+ */
+const isolateText = (text) =>
+  text.startsWith(ISOLATE_START) ? text : ISOLATE_START + text + ISOLATE_END;
 
 /** Joins the parts that are present with middle dots: "Priya Nair · CNC-04". */
 export function joinTextParts(parts) {
