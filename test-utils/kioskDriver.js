@@ -31,9 +31,6 @@ export async function addApprover(plant) {
   return supervisor;
 }
 
-/** Presses the button, choice or tab with this accessible `name`, once it is enabled. */
-export const tapControl = (app, name) => app.press(name, /^(button|radio|checkbox|tab)$/);
-
 export async function presentFace(app, faceName = OPERATOR_FACE, options) {
   app.services.camera.showFace(faceName, options);
   await app.press(/^Tap to (check in|continue)$/);

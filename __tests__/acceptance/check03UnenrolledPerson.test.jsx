@@ -3,7 +3,6 @@ import {
   expectStoredRecords,
   presentFace,
   STRANGER_FACE,
-  tapControl,
 } from '../../test-utils/kioskDriver.js';
 import { renderKioskApp } from '../../test-utils/renderApp.jsx';
 
@@ -13,14 +12,14 @@ test('an unenrolled person sees "Call supervisor" after three tries, and gets no
 
   await presentFace(app, STRANGER_FACE);
   await app.findByText('2 tries left');
-  await tapControl(app, 'Try again');
+  await app.press('Try again');
   await app.findByText('1 try left');
   expect(app.queryByText('Call supervisor')).toBeNull();
-  await tapControl(app, 'Try again');
+  await app.press('Try again');
 
   expect(await app.findByText('Call supervisor')).toBeOnTheScreen();
   // The outbox sends in order, so a session would be stored before this call.
-  await tapControl(app, 'Call supervisor');
+  await app.press('Call supervisor');
   await expectStoredRecords(plant, 'kioskEvents', [
     { type: 'supervisor_requested', cause: 'not_recognised' },
   ]);

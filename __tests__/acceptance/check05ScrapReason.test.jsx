@@ -3,7 +3,6 @@ import {
   createEnrolledPlant,
   expectStoredRecords,
   renderEntryForm,
-  tapControl,
   typeQuantity,
 } from '../../test-utils/kioskDriver.js';
 
@@ -17,8 +16,8 @@ test('good 50 and scrap 2 cannot be submitted until a scrap reason is chosen', a
   expect(app.getByLabelText('Submit')).toBeDisabled();
   fireEvent.press(app.getByLabelText('Submit'));
 
-  await tapControl(app, 'Out of tolerance');
-  await tapControl(app, 'Submit');
+  await app.press('Out of tolerance', 'radio');
+  await app.press('Submit');
   await expectStoredRecords(plant, 'productionEntries', [
     { good: 50, scrap: 2, reason_ids: [plant.reasons.scrap.id] },
   ]);

@@ -4,7 +4,6 @@ import {
   expectStoredRecords,
   renderEntryForm,
   startDowntime,
-  tapControl,
 } from '../../test-utils/kioskDriver.js';
 
 test('a Tool change stop of 4 minutes is stored, and the machine returns from down', async () => {
@@ -15,7 +14,7 @@ test('a Tool change stop of 4 minutes is stored, and the machine returns from do
   const [{ start_at: startAt }] = await plant.fetchRecords('downtimeEvents');
 
   app.services.clock.set(startAt + 4 * MINUTE_MS);
-  await tapControl(app, 'End downtime');
+  await app.press('End downtime');
 
   const [downtime] = await expectStoredRecords(plant, 'downtimeEvents', [
     { reason_id: plant.reasons.toolChange.id, end_at: expect.any(Number) },

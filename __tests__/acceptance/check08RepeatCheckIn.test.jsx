@@ -5,7 +5,6 @@ import {
   createEnrolledPlant,
   expectStoredRecords,
   renderCheckedInKiosk,
-  tapControl,
 } from '../../test-utils/kioskDriver.js';
 import { renderStaffApp } from '../../test-utils/renderApp.jsx';
 
@@ -23,6 +22,6 @@ test("a second check-in in the same shift is a second session in the operator's 
   ]);
   const supervisor = await renderStaffApp(plant, 'supervisor');
   fireEvent.press(await supervisor.findByText('Operators'));
-  await tapControl(supervisor, /^Priya Nair/);
+  await supervisor.press(/^Priya Nair/);
   expect(await supervisor.findAllByLabelText(/^Session on CNC-04/)).toHaveLength(2);
 });

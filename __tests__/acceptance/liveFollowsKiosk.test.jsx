@@ -5,7 +5,6 @@ import {
   logGoodParts,
   openJobCard,
   startDowntime,
-  tapControl,
 } from '../../test-utils/kioskDriver.js';
 import { renderKioskApp, renderStaffApp } from '../../test-utils/renderApp.jsx';
 import { waitUntil } from '../../test-utils/waitUntil.js';
@@ -31,7 +30,7 @@ test('the supervisor’s Live tile follows each step at the kiosk', async () => 
   await startDowntime(kiosk, 'Tool change');
   await expectTileText(supervisor, /Down.*Tool change/);
 
-  await tapControl(kiosk, 'End downtime');
+  await kiosk.press('End downtime');
   await expectTileText(supervisor, /Running/);
 
   await checkOut(kiosk);

@@ -7,7 +7,6 @@ import {
   renderCheckedInKiosk,
   renderEntryForm,
   STRANGER_FACE,
-  tapControl,
 } from '../../test-utils/kioskDriver.js';
 import { renderApp, renderKioskApp, renderStaffApp } from '../../test-utils/renderApp.jsx';
 
@@ -41,7 +40,7 @@ describe('each kiosk control has a role, a label and a 56-point target', () => {
   ])('on the entry form, after "%s"', async (label, expectedText) => {
     const app = await renderEntryForm(plant);
     await logGoodParts(app, 5);
-    await tapControl(app, label);
+    await app.press(label);
     await app.findByText(expectedText);
     expectAccessibleControls(app, KIOSK_TARGET_SIZE);
   });
@@ -76,7 +75,7 @@ describe('each staff control has a role, a label and a 44-point target', () => {
     ['the approval PIN', ['Account', /^Approval PIN/], 'Save PIN'],
   ])('on the way to %s', async (_name, labels, expectedLabel) => {
     const app = await renderStaffApp(plant, 'admin');
-    for (const label of labels) await tapControl(app, label);
+    for (const label of labels) await app.press(label, /^(button|tab)$/);
     await app.findAllByLabelText(expectedLabel);
     expectAccessibleControls(app, PHONE_TARGET_SIZE);
   });
