@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetBackdrop, BottomSheetHandle } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,15 @@ function SheetBackdrop(backdropProps) {
   );
 }
 
+// The library's own handle and background announce themselves to screen readers, in English.
+function SheetHandle(handleProps) {
+  return <BottomSheetHandle {...handleProps} accessible={false} />;
+}
+
+function SheetBackground({ style }) {
+  return <View pointerEvents="none" style={style} />;
+}
+
 export function DowntimeSheet() {
   const { t } = useTranslation('kiosk');
   const insets = useSafeAreaInsets();
@@ -50,6 +59,8 @@ export function DowntimeSheet() {
       // A gloved tap that slides must press a tile, not drag the sheet.
       enableContentPanningGesture={false}
       backdropComponent={SheetBackdrop}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       onClose={closeSheet}
