@@ -31,19 +31,17 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconChip icon={icon} tone={tone} /> : leading}
-      <View style={styles.body}>
-        <View style={styles.texts}>
-          <AppText variant="label" color={tone === 'down' ? 'down' : 'text'} numberOfLines={2}>
-            {title}
+      <View style={styles.texts}>
+        <AppText variant="label" color={tone === 'down' ? 'down' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
           </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="textMuted">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        {pill && <TonePill style={styles.pill} {...pill} />}
+        ) : null}
       </View>
+      {pill && <TonePill style={styles.pill} {...pill} />}
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -59,8 +57,6 @@ export function ListRow({
 
 const createStyles = ({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  // The pill moves below texts that need the row's whole width.
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  texts: { flexGrow: 1, maxWidth: '100%' },
-  pill: { maxWidth: '100%' },
+  texts: { flex: 1 },
+  pill: { alignSelf: 'center', maxWidth: '40%' },
 });

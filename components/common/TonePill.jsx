@@ -20,7 +20,7 @@ export function TonePill({ label, tone = 'neutral', icon, style }) {
         variant={variant}
         weight="semibold"
         color={tone}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.label}
       >
         {label}

@@ -52,7 +52,7 @@ test('a screen reader is told the status in a row’s pill', async () => {
   const plant = await createTestPlant();
   await plant.addRecord('operators');
   const app = await renderSetup(plant, 'Operators');
-  expect(await app.findByLabelText(/^Priya Nair, .*, Face not enrolled$/)).toBeOnTheScreen();
+  expect(await app.findByLabelText(/^Priya Nair, .*, Not enrolled$/)).toBeOnTheScreen();
 });
 
 test('an archived machine moves to the Archived tab', async () => {
