@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { REPOSITORY_ROOT, startBackgroundProcess } from './backgroundProcess.js';
 import { getStackPorts } from './ports.js';
 import { assertPortsFree, assertProgramRuns } from './prerequisites.js';
@@ -70,6 +71,7 @@ export async function startEmulators({ stackName, host = LOOPBACK_HOST, addClean
     ],
     env: {
       METADATA_SERVER_DETECTION: 'none',
+      NODE_OPTIONS: `--import=${pathToFileURL(join(REPOSITORY_ROOT, 'scripts/lib/disableKeepAlive.js'))}`,
       NO_UPDATE_NOTIFIER: '1',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       npm_config_offline: 'true',
