@@ -34,7 +34,7 @@ export async function submitCorrection(app, submitLabel, reason = 'Checked with 
   await app.press(submitLabel);
 }
 
-/** Advances the clock until "Last updated" shows, since the SDK detects an outage after a delay. */
+/** Advances the clock until "Last updated" shows, since listeners report an outage asynchronously. */
 export async function disconnectUntilStale(app) {
   app.device.setOnline(false);
   await waitFor(

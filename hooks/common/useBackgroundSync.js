@@ -6,15 +6,17 @@ import { restoreKioskPairing, selectIdentity } from '../../redux/slices/identity
 import { reconnectListeners } from '../../services/api/firestoreReads.js';
 import { useServices } from './useServices.js';
 
-/** Refreshes a staff device's listeners and queries when its network returns. */
+/**
+ * Restarts a staff device's listeners when its network goes or returns, since the SDK is slow to
+ * notice either. On the return, queries are fetched again too.
+ */
 function startStaffSync({ services, queryClient }) {
   let wasConnected = true;
   return services.network.subscribe((isConnected) => {
-    if (isConnected && !wasConnected) {
-      reconnectListeners(services.firebase);
-      queryClient.invalidateQueries();
-    }
+    if (isConnected === wasConnected) return;
     wasConnected = isConnected;
+    reconnectListeners(services.firebase);
+    if (isConnected) queryClient.invalidateQueries();
   });
 }
 
