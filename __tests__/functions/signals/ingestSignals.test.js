@@ -128,6 +128,7 @@ test('the same batch sent twice at once is counted once', async () => {
   const { sendEach, sendBatch, fetchParts } = await setUpMachine();
   await sendEach(createSignal('run', 1, 100));
   const batch = [createSignal('run', 2, 102), createSignal('run', 3, 104)];
-  await Promise.all([sendBatch(batch), sendBatch(batch)]);
+  // A gateway repeats a failed request. The emulator can fail the losing transaction for good.
+  await Promise.all([1, 2].map(() => waitUntil(() => sendBatch(batch))));
   expect(await fetchParts(0, 60)).toBe(4);
 });
