@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { setAppearance, setLanguage } from '../../redux/slices/preferencesSlice.js';
 
-export const WINDOW_SIZES = {
+const WINDOW_SIZES = {
   tablet: { width: 1280, height: 800 },
   smallTablet: { width: 960, height: 600 },
   portraitTablet: { width: 800, height: 1280 },

@@ -35,7 +35,7 @@ function writeMissingSecrets() {
 }
 
 /** Points this process and its children at a stack's emulators, with the emulators' secrets. */
-export function setEmulatorEnvironment(stackName) {
+function setEmulatorEnvironment(stackName) {
   process.loadEnvFile(SECRETS_PATH);
 
   const ports = getStackPorts(stackName);

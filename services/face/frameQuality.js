@@ -24,7 +24,7 @@ function measureImageBrightness({ data }) {
  * and `sharpness` is the energy of its Laplacian over its variance. Neither is the mean level,
  * which would follow skin tone more than light or focus.
  */
-export function measureFaceImage(alignedFace) {
+function measureFaceImage(alignedFace) {
   const stride = ALIGNED_FACE_SIZE * CHANNEL_COUNT;
   let count = 0;
   let peak = -1;

@@ -7,7 +7,7 @@ import { createMessage, MINUTE_MS } from '../common/index.js';
 export const APPROVAL_PIN_LENGTH = 6;
 export const APPROVAL_PIN_SALT_LENGTH = 16;
 export const MAX_PIN_FAILURES = 5;
-export const PIN_LOCKOUT_MS = 5 * MINUTE_MS;
+const PIN_LOCKOUT_MS = 5 * MINUTE_MS;
 
 // A kiosk verifies in JavaScript without a JIT, which bounds the count. Each hash stores its own.
 const PBKDF2_ITERATIONS = 2000;

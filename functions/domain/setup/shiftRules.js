@@ -19,7 +19,7 @@ const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const wrapAround = (minutes, period) => ((minutes % period) + period) % period;
 
 /** Returns the wall-clock minutes from `startTime` to the next `endTime`, across midnight too. */
-export function getMinutesBetween(startTime, endTime) {
+function getMinutesBetween(startTime, endTime) {
   return wrapAround(toMinuteOfDay(endTime) - toMinuteOfDay(startTime), DAY_MINUTES);
 }
 

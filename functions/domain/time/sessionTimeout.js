@@ -1,6 +1,6 @@
 import { HOUR_MS, isNotVoided } from '../common/index.js';
 
-export const SESSION_TIMEOUT_MS = 13 * HOUR_MS;
+const SESSION_TIMEOUT_MS = 13 * HOUR_MS;
 
 /**
  * Returns the time of the session's check-in, last entry, or last downtime start or end. Records of

@@ -61,7 +61,7 @@ function getMidnightOffsetMs(dayIndex, timezone) {
 }
 
 /** Returns local time minus UTC. Throws a RangeError when the runtime lacks `timezone`. */
-export function getUtcOffsetMs(timestamp, timezone) {
+function getUtcOffsetMs(timestamp, timezone) {
   const dayIndex = Math.floor(timestamp / DAY_MS);
   const offsetMs = getMidnightOffsetMs(dayIndex, timezone);
   const hasTransition = offsetMs !== getMidnightOffsetMs(dayIndex + 1, timezone);

@@ -43,7 +43,7 @@ const selectShifts = createSourceSelector('shifts');
 const selectReasons = createSourceSelector('reasons');
 
 export const selectOperatorsById = createSelector(selectOperators, indexById);
-export const selectShiftsById = createSelector(selectShifts, indexById);
+const selectShiftsById = createSelector(selectShifts, indexById);
 export const selectReasonsById = createSelector(selectReasons, indexById);
 
 export const selectMachinesById = createSelector(

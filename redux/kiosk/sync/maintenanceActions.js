@@ -15,7 +15,7 @@ import { clockAdvanced, partBaselineSet } from '../slices/kioskDeviceSlice.js';
 import { itemsRetired, outboxLoaded } from '../slices/outboxSlice.js';
 
 /** How long a sent item stays in the projection, for its triggers to run and the cache to follow. */
-export const SENT_ITEM_RETENTION_MS = 10 * MINUTE_MS;
+const SENT_ITEM_RETENTION_MS = 10 * MINUTE_MS;
 
 /** Notes the time, which is what a later clock reset is detected against. */
 export const recordClockReading = () => (dispatch, getState, services) => {
