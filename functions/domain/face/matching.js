@@ -16,6 +16,11 @@ export function findNearestTemplate(embedding, templates) {
   return nearest;
 }
 
+/** Whether `operator` may check in. `operator` is undefined for an unknown id. */
+export function isOperatorActive(operator) {
+  return Boolean(operator?.active) && !operator.archived;
+}
+
 /**
  * Returns `{ operator, score }` for the operator whose face `embedding` shows, or null.
  * Inactive operators' templates take part in the search, so that an inactive operator is refused
@@ -27,5 +32,5 @@ export function matchOperator(embedding, { templates, operatorsById, matchThresh
   if (!nearest || !(nearest.score >= threshold)) return null;
 
   const operator = operatorsById[nearest.operator_id];
-  return operator?.active && !operator.archived ? { operator, score: nearest.score } : null;
+  return isOperatorActive(operator) ? { operator, score: nearest.score } : null;
 }

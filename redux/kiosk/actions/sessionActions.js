@@ -4,8 +4,9 @@ import {
   buildDowntimeEndOperation,
   buildDowntimeStartOperation,
   buildSupervisorCallOperation,
+  isOperatorActive,
 } from '@shiftmark/domain';
-import { selectActiveOperators } from '../selectors/cacheSelectors.js';
+import { selectOperatorsById } from '../selectors/cacheSelectors.js';
 import { selectDowntimeRemarks, selectOpenDowntime } from '../selectors/projectionSelectors.js';
 import {
   selectCheckInPlan,
@@ -51,8 +52,8 @@ function planPreviousSessionEnd(context) {
 export const checkInOperator = createKioskAction(
   ({ operatorId, matchScore = null, approver = null, isHandoverConfirmed = false }, context) => {
     const { state, now, shift, build } = context;
-    const isActiveOperator = selectActiveOperators(state).some(({ id }) => id === operatorId);
-    if (!isActiveOperator) return createRefusedResult('inactiveOperator');
+    const operator = selectOperatorsById(state)[operatorId];
+    if (!isOperatorActive(operator)) return createRefusedResult('inactiveOperator');
 
     const { isResume, previousOperatorId } = selectCheckInPlan(state, operatorId, now);
     if (isResume) return UNCHANGED;

@@ -1,5 +1,10 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { expandShiftVersions, indexById, resolveShiftOccurrence } from '@shiftmark/domain';
+import {
+  expandShiftVersions,
+  indexById,
+  isOperatorActive,
+  resolveShiftOccurrence,
+} from '@shiftmark/domain';
 import { sortByText } from '../../../utils/textSorting.js';
 import { getCacheScope } from '../slices/kioskCacheSlice.js';
 
@@ -52,10 +57,7 @@ export const selectMachinesById = createSelector(
 );
 
 export const selectActiveOperators = createSelector(selectOperators, (operators) =>
-  sortByText(
-    operators.filter((operator) => operator.active && !operator.archived),
-    'full_name',
-  ),
+  sortByText(operators.filter(isOperatorActive), 'full_name'),
 );
 
 export const selectActiveReasons = createSelector(
