@@ -1,4 +1,5 @@
 import { STAFF_ROLES } from '@shiftmark/domain';
+import { sleep } from '../../utils/sleep.js';
 import { fetchClaims, subscribeToUserId } from './authentication.js';
 import { subscribeToDocument } from './firestoreReads.js';
 
@@ -13,7 +14,7 @@ async function waitForRoleClaim(firebase, role) {
   let claims = await fetchClaims(firebase, { forceRefresh: false });
   for (const delayMs of TOKEN_REFRESH_DELAYS_MS) {
     if (claims.role === role) break;
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    await sleep(delayMs);
     claims = await fetchClaims(firebase, { forceRefresh: true });
   }
   return claims.role === role;

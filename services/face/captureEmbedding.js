@@ -1,11 +1,10 @@
 import pTimeout from 'p-timeout';
+import { sleep } from '../../utils/sleep.js';
 
 /** The wait before each frame. It lets exposure settle, and lets the person read a hint. */
 const FRAME_INTERVAL_MS = 350;
 const MAX_CONSECUTIVE_CAMERA_ERRORS = 3;
 export const CAMERA_TIMEOUT_MS = 10_000;
-
-const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /** Resolves to the frame, or to null when the camera fails or does not answer in time. */
 function tryCaptureFrame(captureFrame) {
