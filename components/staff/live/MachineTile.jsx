@@ -57,12 +57,7 @@ export const MachineTile = memo(function MachineTile({ isLarge, onOpen, ...tile 
       ]}
     >
       <View style={styles.line}>
-        <AppText
-          variant={variants.code}
-          weight="bold"
-
-          style={styles.shrinkingText}
-        >
+        <AppText variant={variants.code} weight="bold" style={styles.shrinkingText}>
           {code}
         </AppText>
         <View style={styles.status}>

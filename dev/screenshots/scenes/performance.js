@@ -4,7 +4,13 @@ import { runWithoutTriggers } from '../../../scripts/lib/emulators.js';
 import { buildEntry, buildSession } from '../../../test-utils/performanceRecords.js';
 import { createStaffAccount } from '../../../test-utils/testAccounts.js';
 import { createWorkingPlant } from '../../../test-utils/testPlant.js';
-import { clickControl, LIGHT_PHONE, waitForText } from '../sceneTools.js';
+import {
+  ARABIC_PHONE,
+  clickControl,
+  LIGHT_PHONE,
+  SPANISH_PHONE,
+  waitForText,
+} from '../sceneTools.js';
 
 const CALLABLE_URL = /\/performance$/;
 
@@ -66,11 +72,11 @@ export const scenes = {
     }
     await scrollTo(page, 'By machine');
     await capture(page, 'table');
-    await capture(page, 'table', { ...LIGHT_PHONE, sizes: ['smallPhone'], language: 'es' });
-    await capture(page, 'table', { ...LIGHT_PHONE, language: 'ar' });
+    await capture(page, 'table', SPANISH_PHONE);
+    await capture(page, 'table', ARABIC_PHONE);
     await scrollTo(page, 'OEE by day');
     await capture(page, 'trend', { sizes: ['phone'] });
-    await capture(page, 'trend', { ...LIGHT_PHONE, language: 'ar' });
+    await capture(page, 'trend', ARABIC_PHONE);
     await scrollTo(page, 'Where the time went');
     await capture(page, 'pareto', { sizes: ['phone'] });
     await clickControl(page, '30 days', 'tab');
@@ -86,7 +92,7 @@ export const scenes = {
     const page = await openPerformance(openApp, (await getDemoPlant()).accounts.manager);
     await clickControl(page, 'How this is calculated');
     await capture(page, 'formula', { sizes: ['phone'] });
-    await capture(page, 'formula', { ...LIGHT_PHONE, language: 'ar' });
+    await capture(page, 'formula', ARABIC_PHONE);
     await clickControl(page, 'Close');
     await clickControl(page, 'Export as CSV');
     await capture(page, 'export', LIGHT_PHONE);
